@@ -1,0 +1,3 @@
+export { maskText } from './mask-text';
+export { restoreQuote, restoreWording, unmaskText } from './restore';
+export type { Masked, MaskOptions, Person, Replacement } from './types';
