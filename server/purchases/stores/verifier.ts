@@ -31,3 +31,15 @@ export class ReceiptRefused extends Error {
     this.reason = reason;
   }
 }
+
+export function invalidUnless(condition: unknown, message: string): asserts condition {
+  if (!condition) throw new ReceiptRefused('receipt_invalid', message);
+}
+
+/** A purchase made outside the app, with a promo code for one, names no buyer. */
+export function checkBuyer(buyerId: string | undefined, accountId: string): void {
+  // Account ids are UUIDs, which iOS writes in upper case.
+  if (buyerId && buyerId.toLowerCase() !== accountId.toLowerCase()) {
+    throw new ReceiptRefused('receipt_foreign', 'The purchase was made for another account');
+  }
+}
