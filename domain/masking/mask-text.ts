@@ -1,5 +1,6 @@
 import { splitWords } from './language/words';
 import { findAddresses } from './steps/addresses';
+import { findAliases } from './steps/aliases';
 import { findHiddenWords } from './steps/hidden-words';
 import { findNames } from './steps/names';
 import { findPhones } from './steps/phones';
@@ -13,12 +14,14 @@ export function maskText(
   options: MaskOptions = {},
 ): Masked {
   const ownCount = Math.min(options.ownCount ?? 1, people.length);
-  const words = splitWords(text);
+  const note = { text, words: splitWords(text), people, ownCount };
+  // Of two findings with the same range, the earlier step's gives the token.
   const findings = [
-    ...findAddresses(text),
-    ...findPhones(text, people),
-    ...findNames(words, people, ownCount),
-    ...findHiddenWords(text, words, options.hiddenWords ?? []),
+    ...findAddresses(note),
+    ...findPhones(note),
+    ...findAliases(note),
+    ...findHiddenWords(note, options.hiddenWords ?? []),
+    ...findNames(note),
   ];
   return replaceWithTokens(text, findings, ownCount);
 }

@@ -1,4 +1,5 @@
-import { TOKEN } from './tokens';
+import { nominativeOf } from './language/nominative';
+import { standsForPerson, TOKEN } from './tokens';
 import type { Masked, Range } from './types';
 
 /** The original behind a range of the masked text. A token that the range cuts counts whole. */
@@ -29,6 +30,6 @@ export function restoreWording(sentence: string, masked: Masked): string {
     const originals = masked.replacements
       .filter((replacement) => replacement.token === token)
       .map((replacement) => replacement.original);
-    return originals[0] ?? token;
+    return (standsForPerson(token) ? nominativeOf([...new Set(originals)]) : originals[0]) ?? token;
   });
 }

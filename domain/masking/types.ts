@@ -1,3 +1,5 @@
+import type { Word } from './language/words';
+
 export type Person = {
   name: string;
   alias?: string | null;
@@ -18,6 +20,14 @@ export type MaskOptions = {
 };
 
 export type Range = { start: number; end: number };
+
+/** What every step is given. */
+export type Note = {
+  text: string;
+  words: readonly Word[];
+  people: readonly Person[];
+  ownCount: number;
+};
 
 export type FindingKind = 'listed' | 'stranger' | 'phone' | 'email' | 'link' | 'hidden';
 

@@ -1,4 +1,4 @@
-export type FormKind = 'case' | 'possessive' | 'vocative';
+export type FormKind = 'case' | 'possessive' | 'vocative' | 'pet';
 
 /** Some forms of a word: its stem followed by any one of the endings. */
 export type Paradigm = { stem: string; endings: ReadonlySet<string>; kind: FormKind };
@@ -58,7 +58,7 @@ export function nounForms(word: string): Paradigm[] {
   if (word.endsWith('ий')) return [cases(stem, LIKE_YURII)];
   if (word.endsWith('й')) return [cases(stem, LIKE_SERGEI)];
   if (word.endsWith('ь')) return [cases(stem, LIKE_IGOR_OR_NINEL)];
-  if (/...[кл]о$/.test(word)) return [cases(stem, LIKE_DANILO)];
+  if (/[вклн]о$/.test(word) && word.length > 3) return [cases(stem, LIKE_DANILO)];
   if (/[еиоуыэюa-z]$/.test(word)) return unchanged(word);
   const regular = cases(word, /[жшчщц]$/.test(word) ? LIKE_ILYICH : LIKE_IVAN);
   const shortStem = stemWithoutFleetingVowel(word);

@@ -1,6 +1,6 @@
-import type { Range } from '../types';
-
-export type Word = Range & {
+export type Word = {
+  start: number;
+  end: number;
   text: string;
   /** The spelling that words are compared by: see `fold`. */
   key: string;
@@ -8,6 +8,8 @@ export type Word = Range & {
   isLatin: boolean;
   /** A capital here says nothing: any word would have one. */
   opensSentence: boolean;
+  /** The sentence starts in lower case, as dictation does, so its names may too. */
+  inUncasedSentence: boolean;
   gapBefore: string;
   gapAfter: string;
   previous?: Word;
@@ -20,6 +22,7 @@ const WORD = new RegExp(`[${LETTERS}][${MARKS}${LETTERS}]*`, 'g');
 const MARK = new RegExp(`[${MARKS}]`, 'g');
 const CYRILLIC = /[Ѐ-ӿ]/;
 const SENTENCE_BREAK = /[.!?…:\n•*]|[«"“„]$|--|\d\)|[\ud800-\udbff]/;
+const FULL_STOP = /[.!?]\s|\n/;
 const NAME_GAP = /^(?:[ \t\u00a0\u2009\u202f]{1,3}|[-‐‑–'’])$/;
 
 const pairs = (from: string, to: string) => new Map([...from].map((c, i) => [c, to.charAt(i)]));
@@ -48,14 +51,19 @@ export function splitWords(text: string): Word[] {
   let previous: Word | undefined;
   for (const { 0: spelling, index: start } of text.matchAll(WORD)) {
     const gapBefore = text.slice(previous?.end ?? 0, start);
+    const letterCase = letterCaseOf(spelling);
     const word: Word = {
       start,
       end: start + spelling.length,
       text: spelling,
       key: fold(spelling),
-      letterCase: letterCaseOf(spelling),
+      letterCase,
       isLatin: isLatin(spelling),
       opensSentence: !previous || SENTENCE_BREAK.test(gapBefore),
+      inUncasedSentence:
+        previous && !FULL_STOP.test(gapBefore)
+          ? previous.inUncasedSentence
+          : letterCase === 'lower',
       gapBefore,
       gapAfter: '',
       previous,

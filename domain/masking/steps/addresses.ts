@@ -1,4 +1,4 @@
-import type { Finding } from '../types';
+import type { Finding, Note } from '../types';
 
 const ALPHANUMERIC = 'a-z0-9À-ɏЀ-ӿ';
 const LABEL = `[${ALPHANUMERIC}-]{1,63}`;
@@ -45,6 +45,6 @@ function find(text: string, patterns: RegExp[], kind: 'email' | 'link'): Finding
 }
 
 /** E-mails, links and messenger handles, whoever they belong to. */
-export function findAddresses(text: string): Finding[] {
+export function findAddresses({ text }: Note): Finding[] {
   return [...find(text, EMAILS, 'email'), ...find(text, LINKS, 'link')];
 }

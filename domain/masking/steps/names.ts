@@ -1,22 +1,39 @@
-import { givenNameForms, surnameForms } from '../language/declension';
-import { Lexicon } from '../language/lexicon';
-import { splitWords, type Word } from '../language/words';
-import type { Finding, Person } from '../types';
+import { wordAfter, wordBefore, type Word } from '../language/words';
+import { Cards } from '../names/cards';
+import { findInitials } from '../names/initials';
+import { isKnownName } from '../names/known-names';
+import { identifyPeople } from '../names/mentions';
+import { continuesName, isUnknownName } from '../names/unknown-names';
+import { wordFacts, type FactsOf } from '../names/word-facts';
+import type { Finding, Note } from '../types';
 
-export function findNames(
-  words: readonly Word[],
-  people: readonly Person[],
-  ownCount: number,
-): Finding[] {
-  const names = new Lexicon<number>();
-  people.forEach(({ name, alias }, person) => {
-    for (const { key } of splitWords(`${name} ${alias ?? ''}`)) {
-      if (key.length > 1) names.add([...givenNameForms(key), ...surnameForms(key)], person);
+function addNeighbours(names: Set<Word>, factsOf: FactsOf): void {
+  // A set's iterator also visits what is added on the way, so a name grows word by word.
+  for (const name of names) {
+    for (const word of [wordBefore(name), wordAfter(name)]) {
+      if (word && !names.has(word) && continuesName(word, factsOf(word), name, factsOf(name)))
+        names.add(word);
     }
-  });
-  return words.flatMap(({ start, end, key, letterCase }): Finding[] => {
-    const person = names.find(key)[0]?.value;
-    if (person === undefined || (letterCase === 'lower' && person >= ownCount)) return [];
-    return [{ start, end, kind: 'listed', identity: String(person) }];
-  });
+  }
+}
+
+/** The names of listed people and of strangers. */
+export function findNames({ words, people, ownCount }: Note): Finding[] {
+  const cards = new Cards(people);
+  const factsOf = wordFacts(cards, ownCount);
+  const areOwnInitials = (letters: string) =>
+    cards.withInitials(letters).some((person) => person < ownCount);
+
+  const names = new Set(
+    words.filter((word) => isKnownName(word, factsOf(word)) || isUnknownName(word, factsOf(word))),
+  );
+  addNeighbours(names, factsOf);
+  for (const initial of findInitials(words, { names, areOwnInitials })) names.add(initial);
+
+  return identifyPeople(
+    words.filter((word) => names.has(word)),
+    factsOf,
+    cards,
+    ownCount,
+  );
 }

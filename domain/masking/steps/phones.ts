@@ -1,4 +1,4 @@
-import type { Finding, Person } from '../types';
+import type { Finding, Note } from '../types';
 
 const SPACE = ' \\t\\u00a0\\u2007\\u2009\\u202f';
 const DASH = '\\u2010-\\u2015\\u2212-';
@@ -23,6 +23,10 @@ const DATE_OR_TIME = new RegExp(
 );
 const INTERNATIONAL = new RegExp(
   `\\+[${SPACE}]?\\(?(?:7(?:${SEPARATOR}\\d){10}(?!\\d)|[1-689](?:${SEPARATOR}\\d){8,14}(?![.:]?\\d))`,
+  'g',
+);
+const DOMESTIC = new RegExp(
+  `(?<!\\d${SEPARATOR})[78]${SEPARATOR}[3489](?:${SEPARATOR}\\d){9}(?!\\d)`,
   'g',
 );
 // Bounded, so that an endless row of digits can't exhaust the regex engine's stack.
@@ -58,7 +62,6 @@ function isRoundSums(run: string): boolean {
 function isPhone(match: RegExpExecArray, text: string, listedTails: ReadonlySet<string>): boolean {
   const { 0: run, index: start } = match;
   const digits = digitsOf(run);
-  if (/^[78][3489]\d{9}$/.test(digits)) return true;
   const end = start + run.length;
   if (digits.length < FULL_LENGTH && CURRENCY.test(text.slice(end, end + CONTEXT_LENGTH)))
     return false;
@@ -68,15 +71,17 @@ function isPhone(match: RegExpExecArray, text: string, listedTails: ReadonlySet<
 }
 
 /** Any phone number. The listed ones also tell a short local number from a sum. */
-export function findPhones(text: string, people: readonly Person[]): Finding[] {
+export function findPhones({ text, people }: Note): Finding[] {
   const listedTails = new Set(
     people
       .flatMap((person) => person.phones.map(digitsOf))
       .flatMap((digits) => LOCAL_LENGTHS.map((length) => digits.slice(-length))),
   );
-  const rest = blankOut(blankOut(text, INTERNATIONAL), DATE_OR_TIME);
+  const withoutDates = blankOut(blankOut(text, INTERNATIONAL), DATE_OR_TIME);
+  const rest = blankOut(withoutDates, DOMESTIC);
   return [
     ...text.matchAll(INTERNATIONAL),
+    ...withoutDates.matchAll(DOMESTIC),
     ...text.matchAll(DICTATED),
     ...[...rest.matchAll(DIGIT_RUN)].filter((run) => isPhone(run, text, listedTails)),
   ].map(({ 0: phone, index: start }) => ({
