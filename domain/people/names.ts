@@ -1,0 +1,31 @@
+import type { Client } from '../records';
+import { fold } from '../search/words';
+import { phoneMatches } from './phones';
+
+export type Named = { name: string; alias?: string | null };
+
+const russianOrder = new Intl.Collator('ru');
+export const byName = (a: Named, b: Named) => russianOrder.compare(a.name, b.name);
+
+export const initialsOf = (name: string) =>
+  name
+    .trim()
+    .split(/\s+/)
+    .slice(0, 2)
+    .map(([first = '']) => first.toUpperCase());
+
+/** What stands for a name while someone else can see the screen. */
+export const discreetName = ({ name, alias }: Named) => alias || `${initialsOf(name).join('. ')}.`;
+
+export function clientMatches(
+  client: Pick<Client, 'name' | 'alias' | 'phones' | 'tags'>,
+  query: string,
+) {
+  const known = fold([client.name, client.alias, ...client.tags].join(' '));
+  return (
+    fold(query)
+      .split(/\s+/)
+      .every((word) => known.includes(word)) ||
+    client.phones.some((phone) => phoneMatches(phone, query))
+  );
+}
