@@ -8,6 +8,14 @@ export const WORD = new RegExp(`[${LETTER}]+(?:-[${LETTER}]+)*`, 'g');
 /** Lower case with ё as е; й stays apart from и. */
 export const fold = (text: string) => text.toLowerCase().replaceAll('ё', 'е');
 
+/** Each word of a text once. A hyphenated word is found whole and by its parts. */
+export function indexedWords(text: string) {
+  const words = unique(fold(text.normalize()).match(WORD) ?? []);
+  return [...words, ...words.flatMap((word) => (word.includes('-') ? word.split('-') : []))].join(
+    ' ',
+  );
+}
+
 const ENDINGS = 'а я у ю е и ы о ь й ом ем ой ей ью ов ев ам ям ах ях ами ями'
   .split(' ')
   .concat('');

@@ -1,0 +1,48 @@
+import { fold, WORD, type Term } from './words';
+
+export type Snippet = { text: string; marked: boolean }[];
+
+const LEAD = 50;
+const LENGTH = 180;
+
+const standsFor = ({ prefixes, forms }: Term, word: string) =>
+  prefixes.some((prefix) => word.startsWith(prefix)) || forms.includes(word);
+
+const isMatch = (terms: readonly Term[], word: string) =>
+  terms.some(
+    (term) =>
+      standsFor(term, word) ||
+      (word.includes('-') && word.split('-').some((part) => standsFor(term, part))),
+  );
+
+/** A short passage around the first match, cut at spaces, with each match marked. */
+export function snippetOf(source: string, terms: readonly Term[]): Snippet {
+  // Lowering İ gives two characters, which would shift every later position.
+  const text = source.normalize();
+  const folded = fold(text.replaceAll('İ', 'I'));
+  const matches: { start: number; end: number }[] = [];
+  for (const { 0: word, index } of folded.matchAll(WORD)) {
+    if (matches[0] && index > matches[0].start + LENGTH - LEAD) break;
+    if (isMatch(terms, word)) matches.push({ start: index, end: index + word.length });
+  }
+
+  const first = matches[0]?.start ?? 0;
+  const from = first <= LEAD ? 0 : first - LEAD + text.slice(first - LEAD, first).search(/\s/) + 1;
+  const reach = Math.max(from + LENGTH, matches.at(-1)?.end ?? 0);
+  const to = reach + Math.max(0, `${text.slice(reach, reach + 20)} `.search(/\s/));
+
+  const parts: Snippet = [];
+  let position = from;
+  for (const { start, end } of matches) {
+    parts.push(
+      { text: text.slice(position, start), marked: false },
+      { text: text.slice(start, end), marked: true },
+    );
+    position = end;
+  }
+  parts.push({ text: text.slice(position, to) + (to < text.length ? '…' : ''), marked: false });
+  if (from > 0) parts[0]!.text = `…${parts[0]!.text}`;
+  return parts
+    .filter((part) => part.text)
+    .map((part) => ({ ...part, text: part.text.replace(/\s+/g, ' ') }));
+}
