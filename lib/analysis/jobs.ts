@@ -1,0 +1,87 @@
+import { quotedLines } from '@/domain/analysis';
+import { ApiError } from '@/domain/api/errors';
+import type { Transaction } from '../db/database';
+import { readLocals, updateLocal, type AnalysisJob } from '../db/locals';
+import { recordsByIds } from '../db/records';
+import type { Device } from '../device';
+import { enqueue } from '../sync/outbox';
+import { readOutbox } from '../sync/replay';
+
+export const loadMasking = () => import('@/domain/masking');
+
+const updateJob = ({ db }: Device, id: string, fields: Partial<AnalysisJob>) =>
+  db.write((tx) =>
+    updateLocal(tx, 'analysisJobs', (jobs) =>
+      jobs.map((job) => (job.id === id ? { ...job, ...fields } : job)),
+    ),
+  );
+
+const removeJob = (tx: Transaction, id: string) =>
+  updateLocal(tx, 'analysisJobs', (jobs) => jobs.filter((job) => job.id !== id));
+
+export const dismissJob = ({ db }: Device, id: string) => db.write((tx) => removeJob(tx, id));
+
+export async function queueAnalysis(
+  device: Device,
+  request: Omit<AnalysisJob, 'id' | 'state' | 'error' | 'createdAt'>,
+) {
+  const job: AnalysisJob = {
+    ...request,
+    id: device.newId(),
+    state: 'queued',
+    error: null,
+    createdAt: device.clock(),
+  };
+  await device.db.write((tx) => updateLocal(tx, 'analysisJobs', (jobs) => [...jobs, job]));
+  return job.id;
+}
+
+async function runJob(
+  device: Device,
+  { id, kind, entryId, entryIds, clientIds, masked }: AnalysisJob,
+) {
+  await updateJob(device, id, { state: 'running' });
+  const reply = await device.api.analyse({ id, kind, entryIds, text: masked.text });
+  const { restoreQuote, restoreWording } = await loadMasking();
+  const lines = quotedLines(reply.lines, masked.text).map(({ section, text, quote }) => ({
+    section,
+    text: restoreWording(text, masked),
+    quote: restoreQuote(quote, masked)!,
+    kept: true,
+  }));
+  if (!lines.length) throw new ApiError('analysis_failed');
+  await device.db.write(async (tx) => {
+    await enqueue(tx, device, {
+      type: 'draft.create',
+      id,
+      fields: { kind, entryId, entryIds, clientIds, lines },
+    });
+    await removeJob(tx, id);
+  });
+}
+
+/** Asking again with the same id is free, so only an answer that settles the job ends it. */
+const endsJob = (error: unknown): error is ApiError =>
+  error instanceof ApiError && ![401, 426, 500].includes(error.status);
+
+export async function runAnalysisJobs(device: Device, onDraft: () => void) {
+  const { db } = device;
+  const { analysisJobs } = await db.read((reader) => readLocals(reader, 'analysisJobs'));
+  for (const job of analysisJobs) {
+    const entries = await db.read((reader) => recordsByIds(reader, 'entry', job.entryIds));
+    if (entries.size < job.entryIds.length) await dismissJob(device, job.id);
+    else if (job.state !== 'failed') {
+      // The server checks that the entries are hers, so they must get there first.
+      const unsent = (await db.read(readOutbox)).filter(
+        ({ state }) => state === 'pending' || state === 'sending',
+      );
+      if (unsent.some(({ rowIds }) => rowIds.some((id) => entries.has(id)))) continue;
+      await runJob(device, job).catch((error: unknown) =>
+        endsJob(error)
+          ? updateJob(device, job.id, { state: 'failed', error: error.code })
+          : Promise.reject(error),
+      );
+      onDraft();
+    }
+  }
+}

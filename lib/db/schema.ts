@@ -1,0 +1,88 @@
+import {
+  DummyDriver,
+  Kysely,
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  sql,
+  type Generated,
+} from 'kysely';
+import type { RefusalReason } from '@/domain/actions';
+import type { ApiErrorCode } from '@/domain/api/errors';
+import type { Kind } from '@/domain/records';
+
+export type FailureCode = RefusalReason | ApiErrorCode;
+export type Retries = { attempts: number; retryAt: number; error: FailureCode | null };
+
+export type Tables = {
+  /** What the device shows: the server's rows with the Outbox replayed over them. */
+  records: {
+    seq: number;
+    id: string;
+    kind: Kind;
+    revision: number;
+    at: number | null;
+    until: number | null;
+    data: string | null;
+  };
+  labels: { label: string; at: number; seq: number };
+  counters: { name: string; value: number };
+  search: { rowid: number; words: string };
+  /** The server's copy of each row that the Outbox has changed. */
+  shadows: { id: string; kind: Kind; existed: number; data: string | null };
+  outbox: Retries & {
+    seq: Generated<number>;
+    id: string;
+    at: number;
+    action: string;
+    /** A `sent` item is no longer listed, but is replayed until a pull brings its effect. */
+    state: 'pending' | 'sending' | 'sent' | 'failed';
+    everSent: number;
+    rowIds: string;
+  };
+  /** Attachments whose bytes are on this device. */
+  files: Retries & { id: string; failed: number };
+  locals: { key: string; value: string };
+};
+
+/** Builds queries and runs none: the Database does, so that it can batch them. */
+export const query = new Kysely<Tables>({
+  dialect: {
+    createAdapter: () => new SqliteAdapter(),
+    createDriver: () => new DummyDriver(),
+    createIntrospector: (db) => new SqliteIntrospector(db),
+    createQueryCompiler: () => new SqliteQueryCompiler(),
+  },
+});
+
+/** For `in`: one parameter and one prepared statement, however long the list. */
+export const listOf = <T extends string | number>(values: readonly T[]) =>
+  sql<T>`(select value from json_each(${JSON.stringify(values)}))`;
+
+/** Step n takes a store from format n to n + 1. A released step never changes. */
+export const migrations: string[][] = [
+  [
+    `create table records (
+      seq integer primary key, id text not null unique, kind text not null, revision integer not null,
+      at integer, until integer, data text
+    ) strict`,
+    'create index records_by_time on records (kind, at, until) where at is not null',
+    `create table labels (
+      label text not null, at integer not null, seq integer not null, primary key (label, at, seq)
+    ) strict, without rowid`,
+    'create table counters (name text primary key, value integer not null) strict, without rowid',
+    `create virtual table search using fts5 (
+      words, content = '', contentless_delete = 1, detail = none, tokenize = "ascii tokenchars '-'"
+    )`,
+    'create table shadows (id text primary key, kind text not null, existed integer not null, data text) strict',
+    `create table outbox (
+      seq integer primary key, id text not null unique, at integer not null, state text not null,
+      everSent integer not null, attempts integer not null, retryAt integer not null, error text,
+      rowIds text not null, action text not null
+    ) strict`,
+    `create table files (
+      id text primary key, failed integer not null, attempts integer not null, retryAt integer not null, error text
+    ) strict`,
+    'create table locals (key text primary key, value text not null) strict',
+  ],
+];

@@ -1,0 +1,91 @@
+import { blankEntry } from '@/domain/actions/entries';
+import { ApiError } from '@/domain/api/errors';
+import { MINUTE } from '@/domain/time/days';
+import type { Transaction } from '../db/database';
+import { readLocals, updateLocal, type Recording } from '../db/locals';
+import { workspaceOf } from '../db/records';
+import type { Device } from '../device';
+import { appendToEntry } from '../journal/append';
+import { openEditors } from '../journal/open-editors';
+import type { Services } from '../services';
+
+const RETRY_DELAY = 2 * MINUTE;
+
+/** What was said is stored, encrypted, before anything else is tried. */
+export async function keepRecording(
+  device: Device,
+  details: Omit<Recording, 'id' | 'error'>,
+  bytes: Uint8Array,
+) {
+  const recording = { ...details, id: device.newId(), error: null };
+  await device.files.write(recording.id, bytes);
+  await device.db.write((tx) =>
+    updateLocal(tx, 'recordings', (waiting) => [...waiting, recording]),
+  );
+}
+
+export async function discardRecording(
+  { db, files }: Device,
+  id: string,
+  first?: (tx: Transaction) => Promise<unknown>,
+) {
+  await db.write(async (tx) => {
+    await first?.(tx);
+    await updateLocal(tx, 'recordings', (waiting) =>
+      waiting.filter((recording) => recording.id !== id),
+    );
+  });
+  await files.remove(id);
+}
+
+const readWaiting = async ({ db }: Device) =>
+  (await db.read((reader) => readLocals(reader, 'recordings'))).recordings;
+
+async function transcribe(
+  device: Device,
+  services: Services,
+  { id, entryId, owner, mimeType, language }: Recording,
+) {
+  const erased = !(await device.db.read((reader) =>
+    blankEntry(workspaceOf(reader), entryId, owner),
+  ));
+  const text = erased
+    ? ''
+    : await services.transcribe({ bytes: await device.files.read(id), mimeType, language });
+  if (!(await readWaiting(device)).some((recording) => recording.id === id)) return;
+  if (!text)
+    return erased ? discardRecording(device, id) : Promise.reject(new ApiError('text_empty'));
+
+  const inserted = await openEditors.find(entryId)?.insert(text);
+  await discardRecording(
+    device,
+    id,
+    async (tx) => inserted || appendToEntry(tx, device, entryId, owner, text),
+  );
+}
+
+const isHopeless = ({ error }: Recording) => error === 'text_empty' || error === 'audio_unreadable';
+
+/** Returns how long to wait before trying again. */
+export async function transcribeWaiting(device: Device, services: Services, onText: () => void) {
+  let wait = Infinity;
+  for (const recording of await readWaiting(device)) {
+    if (isHopeless(recording)) continue;
+    try {
+      await transcribe(device, services, recording);
+      onText();
+    } catch (error) {
+      if (!(error instanceof ApiError) || error.status === 401) throw error;
+      await noteRecordingError(device, recording.id, error.code);
+      wait = RETRY_DELAY;
+    }
+  }
+  return wait;
+}
+
+export const noteRecordingError = ({ db }: Device, id: string, error: Recording['error']) =>
+  db.write((tx) =>
+    updateLocal(tx, 'recordings', (waiting) =>
+      waiting.map((each) => (each.id === id ? { ...each, error } : each)),
+    ),
+  );

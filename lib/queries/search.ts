@@ -1,0 +1,114 @@
+import { sql } from 'kysely';
+import { byId } from '@/domain/collections';
+import { contactsIn } from '@/domain/people/contacts';
+import { looksLikePhone, phoneMatches } from '@/domain/people/phones';
+import { rowOf, type Records } from '@/domain/records';
+import { snippetOf, type Snippet } from '@/domain/search/snippet';
+import { termsOf, type Term } from '@/domain/search/words';
+import type { Reader } from '../db/database';
+import { searchTextOf, shelfOf } from '../db/indexing';
+import { readRecords, recordsByIds } from '../db/records';
+import { query } from '../db/schema';
+import { asInteger } from '../db/write-rows';
+import { contextOfEntries } from './entries';
+
+export const searchKinds = ['client', 'inquiry', 'entry', 'attachment'] as const;
+export type SearchKind = (typeof searchKinds)[number];
+export type Hit<K extends SearchKind = SearchKind> = {
+  [Each in K]: { kind: Each; id: string; record: Records[Each]; snippet: Snippet };
+}[K];
+
+export const SHORTEST_QUERY = 2;
+
+/** A term holds only letters, digits and hyphens, so quoting it is enough to keep it text. */
+const matchOf = (terms: Term[]) =>
+  terms
+    .map(
+      ({ prefixes, forms }) =>
+        `(${[...prefixes.map((prefix) => `"${prefix}"*`), ...forms.map((form) => `"${form}"`)].join(' OR ')})`,
+    )
+    .join(' AND ');
+
+async function byWords<K extends SearchKind>(
+  reader: Reader,
+  kind: K,
+  terms: Term[],
+  count: number,
+) {
+  if (!terms.length) return [];
+  const { first, last } = shelfOf(kind);
+  const newest = query
+    .selectFrom('search')
+    .select('rowid')
+    .where(
+      sql<boolean>`search match ${matchOf(terms)} and rowid between ${asInteger(first)} and ${asInteger(last)}`,
+    )
+    .orderBy('rowid', 'desc')
+    .limit(count);
+  const records = await readRecords(
+    reader,
+    kind,
+    query.selectFrom('records').select('data').where('seq', 'in', newest).orderBy('seq', 'desc'),
+  );
+  return records.map(
+    (record) =>
+      ({
+        kind,
+        id: record.id,
+        record,
+        snippet: snippetOf(searchTextOf(rowOf(kind, record)), terms),
+      }) as Hit<K>,
+  );
+}
+
+async function byPhone<K extends 'client' | 'inquiry'>(
+  reader: Reader,
+  kind: K,
+  typed: string,
+  phonesOf: (record: Records[K]) => string[],
+) {
+  if (!looksLikePhone(typed)) return [];
+  return (await readRecords(reader, kind)).flatMap((record) => {
+    const phone = phonesOf(record).find((each) => phoneMatches(each, typed));
+    return phone
+      ? [{ kind, id: record.id, record, snippet: [{ text: phone, marked: true }] } as Hit<K>]
+      : [];
+  });
+}
+
+export type SearchResults = Awaited<ReturnType<typeof search>>;
+
+/** The newest `count` hits of each kind. */
+export async function search(reader: Reader, typed: string, count: number) {
+  const text = typed.trim().length < SHORTEST_QUERY ? '' : typed.trim();
+  const terms = termsOf(text);
+  const [clientPhones, inquiryPhones, clients, inquiries, entry, attachment] = await Promise.all([
+    byPhone(reader, 'client', text, ({ phones }) => phones),
+    byPhone(reader, 'inquiry', text, ({ contact }) => contactsIn(contact).phones),
+    byWords(reader, 'client', terms, count),
+    byWords(reader, 'inquiry', terms, count),
+    byWords(reader, 'entry', terms, count),
+    byWords(reader, 'attachment', terms, count),
+  ]);
+  const merged = (hits: Hit[]) => [...byId(hits).values()].slice(0, count);
+  const holders = await recordsByIds(
+    reader,
+    'entry',
+    attachment.map(({ record }) => record.entryId),
+  );
+  const hits: Record<SearchKind, Hit[]> = {
+    client: merged([...clients, ...clientPhones]),
+    inquiry: merged([...inquiries, ...inquiryPhones]),
+    entry,
+    attachment,
+  };
+  return {
+    text,
+    hits,
+    holders,
+    ...(await contextOfEntries(reader, [
+      ...entry.map(({ record }) => record),
+      ...holders.values(),
+    ])),
+  };
+}

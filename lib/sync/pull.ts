@@ -1,0 +1,91 @@
+import { parseCursor, type PullReply } from '@/domain/api/sync';
+import { sameJson } from '@/domain/collections';
+import type { SyncedRow } from '@/domain/records';
+import type { Transaction } from '../db/database';
+import { readLocals, writeLocals } from '../db/locals';
+import { listOf, query } from '../db/schema';
+import { purgeDeletedWords, writeRows } from '../db/write-rows';
+import type { Device } from '../device';
+import { rebase } from './replay';
+import { offerLostRows } from './restored-server';
+
+/** A reply spends a while on the way, so a smaller difference between clocks means nothing. */
+const CLOCK_TOLERANCE = 2000;
+
+export const clockOffsetOf = (serverTime: number, deviceTime: number, known = 0) =>
+  Math.abs(serverTime - deviceTime - known) > CLOCK_TOLERANCE ? serverTime - deviceTime : known;
+
+const erasesClient = (rows: SyncedRow[]) =>
+  rows.some(({ kind, data }) => kind === 'client' && !data);
+
+async function takeIn(tx: Transaction, rows: SyncedRow[], receipts: string[] = []) {
+  if (!rows.length && !receipts.length) return;
+  await rebase(tx, async () => {
+    await writeRows(tx, rows);
+    tx.run(query.deleteFrom('outbox').where('id', 'in', listOf(receipts)));
+  });
+  if (erasesClient(rows)) purgeDeletedWords(tx);
+}
+
+/** Fetches every page of changes and applies them in one transaction, so no half of an action shows. */
+export async function pull(
+  device: Device,
+  { wait = 0, signal }: { wait?: number; signal?: AbortSignal } = {},
+): Promise<void> {
+  const { db, api } = device;
+  const known = await db.read((reader) => readLocals(reader, 'cursor', 'user', 'clockOffset'));
+  const since = known.cursor ?? undefined;
+  const journal = since ? 'include' : 'skip';
+
+  let last = await api.pull({ since, journal, wait }, signal);
+  const pages: PullReply[] = [last];
+  while (last.more) pages.push((last = await api.pull({ since: last.cursor, journal })));
+  const { cursor, user, lostAfter } = last;
+  const clockOffset = clockOffsetOf(last.serverTime, device.clock(), known.clockOffset);
+
+  if (lostAfter !== undefined) {
+    if (since && pages.length === 1) await offerLostRows(device, { since, cursor, lostAfter });
+    return pull(device);
+  }
+  if (cursor === since && clockOffset === known.clockOffset && sameJson(user, known.user)) return;
+
+  const rows = pages.flatMap((page) => page.rows);
+  const overtaken = await db.write(async (tx) => {
+    const stored = (await readLocals(tx, 'cursor')).cursor;
+    if (stored !== known.cursor) return stored !== cursor;
+    await takeIn(
+      tx,
+      rows,
+      pages.flatMap((page) => page.receipts),
+    );
+    writeLocals(tx, { cursor, user, clockOffset });
+    if (!since)
+      writeLocals(tx, { backfill: { upTo: parseCursor(cursor).revision, done: 0, left: null } });
+    return false;
+  });
+  if (overtaken) return pull(device);
+  if (erasesClient(rows)) await db.checkpoint();
+}
+
+/** Fetches one page of the journal that the first pull left out. False when there is no more. */
+export async function backfillPage({ db, api }: Device) {
+  const { backfill, cursor } = await db.read((reader) => readLocals(reader, 'backfill', 'cursor'));
+  if (!backfill) return false;
+  const { rows, left } = await api.pullJournal(backfill.upTo);
+  const finished = await db.write(async (tx) => {
+    const restored =
+      parseCursor((await readLocals(tx, 'cursor')).cursor!).epoch !== parseCursor(cursor!).epoch;
+    if (restored) return false;
+    await takeIn(tx, rows);
+    const oldest = rows.at(-1);
+    writeLocals(tx, {
+      backfill:
+        oldest && left
+          ? { upTo: oldest.revision - 1, done: backfill.done + rows.length, left }
+          : null,
+    });
+    return left === 0;
+  });
+  if (finished) await db.checkpoint();
+  return !finished;
+}

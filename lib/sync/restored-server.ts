@@ -1,0 +1,56 @@
+import { sql } from 'kysely';
+import { OFFER_ROWS, parseCursor } from '@/domain/api/sync';
+import { kinds } from '@/domain/records';
+import { readLocals, writeLocals } from '../db/locals';
+import { parseRow } from '../db/records';
+import { listOf, query } from '../db/schema';
+import type { Device } from '../device';
+
+const OFFER_CHARACTERS = 512 * 1024;
+
+/** Rows as the server last sent them, beneath whatever the Outbox has done to them since. */
+const serverRows = query
+  .selectFrom('records')
+  .leftJoin('shadows', 'shadows.id', 'records.id')
+  .select(['records.id', 'records.kind', 'revision']);
+const serverData = sql<string | null>`iif(shadows.id is null, records.data, shadows.data)`;
+
+/** Gives a restored server what it lost, then steps into its new epoch. Nothing is deleted here. */
+export async function offerLostRows(
+  { db, api }: Device,
+  { since, cursor, lostAfter }: { since: string; cursor: string; lostAfter: number },
+) {
+  const lost = await db.read((reader) =>
+    reader.all(
+      serverRows
+        .select(sql<number>`coalesce(length(${serverData}), 0)`.as('size'))
+        .where('revision', '>', lostAfter),
+    ),
+  );
+  lost.sort((a, b) => kinds.indexOf(a.kind) - kinds.indexOf(b.kind));
+
+  while (lost.length) {
+    let characters = 0;
+    const full = lost.findIndex(
+      ({ size }, index) => index === OFFER_ROWS || (characters += size) > OFFER_CHARACTERS,
+    );
+    const ids = lost.splice(0, full < 0 ? lost.length : Math.max(1, full)).map(({ id }) => id);
+    const stored = await db.read((reader) =>
+      reader.all(serverRows.select(serverData.as('data')).where('records.id', 'in', listOf(ids))),
+    );
+    await api.offer({
+      epoch: parseCursor(since).epoch,
+      rows: stored.map((row) => ({ ...parseRow(row), revision: row.revision })),
+    });
+  }
+
+  await db.write(async (tx) => {
+    const stored = await readLocals(tx, 'cursor', 'receipts');
+    if (stored.cursor !== since) return;
+    tx.run(query.updateTable('outbox').set({ state: 'pending' }).where('state', '=', 'sent'));
+    writeLocals(tx, {
+      cursor,
+      receipts: stored.receipts.map((receipt) => ({ ...receipt, delivered: false })),
+    });
+  });
+}
