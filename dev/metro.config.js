@@ -1,0 +1,5 @@
+const { resolve } = require('node:path');
+
+const config = require('../scripts/metro')(__dirname);
+config.watchFolders = [resolve(__dirname, '..')];
+module.exports = config;

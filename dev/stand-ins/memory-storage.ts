@@ -1,0 +1,142 @@
+import { MemoryRows } from '@/domain/actions/memory-rows';
+import type { Device } from '@/domain/api/account';
+import { journalKinds } from '@/domain/records';
+import type { Account, AccountStore, SignIn, StoredCode } from '@/server/accounts/account';
+import type { ItemReceipt, PracticeStore, StoredRow } from '@/server/sync/practice-store';
+import { createWatchers } from '@/server/sync/wakeups';
+
+type Practice = { account: Account; rows: Map<string, StoredRow>; receipts: ItemReceipt[] };
+type StoredDevice = SignIn & Pick<Device, 'state' | 'lastSeenAt'> & { lastRequest: number };
+
+/** Accounts and practices in memory, behind the interfaces that PostgreSQL fills in the product. */
+export function createMemoryStorage({ pageRows = 500 } = {}) {
+  const practices = new Map<string, Practice>();
+  const devices = new Map<string, StoredDevice>();
+  const codes = new Map<string, StoredCode>();
+  const hits = new Map<string, { count: number; resetAt: number }>();
+  const watchers = createWatchers();
+  let queue: Promise<unknown> = Promise.resolve();
+
+  const findAccount = (matches: (account: Account) => boolean) =>
+    structuredClone([...practices.values()].find(({ account }) => matches(account))?.account);
+  const rowsOf = ({ id }: Account) =>
+    [...practices.get(id)!.rows.values()]
+      .map(({ writtenAt: _, ...row }) => row)
+      .sort((a, b) => a.revision - b.revision);
+
+  const accounts: AccountStore = {
+    async hit(key, windowMs, now) {
+      if ((hits.get(key)?.resetAt ?? 0) <= now)
+        hits.set(key, { count: 0, resetAt: now + windowMs });
+      return ++hits.get(key)!.count;
+    },
+    forgetHits: async (key) => void hits.delete(key),
+    saveCode: async (code, unlessSentAfter) =>
+      (codes.get(code.key)?.sentAt ?? 0) <= unlessSentAfter && Boolean(codes.set(code.key, code)),
+    async tryCode(key) {
+      const code = codes.get(key);
+      return code && { ...code, tries: ++code.tries };
+    },
+    deleteCode: async (key, digest) => codes.get(key)?.digest === digest && codes.delete(key),
+    findByEmail: async (email) => findAccount((account) => account.email === email),
+    async create(account, openingRows) {
+      if (findAccount(({ id, email }) => id === account.id || email === account.email))
+        return false;
+      const rows = openingRows.map(
+        (row) => [row.id, { ...row, revision: ++account.revision, writtenAt: 0 }] as const,
+      );
+      practices.set(account.id, { account, rows: new Map(rows), receipts: [] });
+      return true;
+    },
+    async signIn(device, now) {
+      const key = device.accountId + device.id;
+      devices.set(key, {
+        ...device,
+        state: 'active',
+        lastSeenAt: now,
+        lastRequest: devices.get(key)?.lastRequest ?? 0,
+      });
+    },
+    async findSession(tokenDigest) {
+      const device = [...devices.values()].find(
+        (each) => each.tokenDigest === tokenDigest && each.state === 'active',
+      );
+      return (
+        device && {
+          account: findAccount(({ id }) => id === device.accountId)!,
+          deviceId: device.id,
+          lastSeenAt: device.lastSeenAt,
+        }
+      );
+    },
+    updateDevice: async ({ account, deviceId }, fields) =>
+      void Object.assign(devices.get(account.id + deviceId)!, fields),
+  };
+
+  const store: PracticeStore = {
+    transact({ id }, work) {
+      const result = queue.then(async () => {
+        const { account, rows, receipts } = practices.get(id)!;
+        const source = new MemoryRows(rows.values());
+        const onCommit: (() => void)[] = [];
+        const claim = (granted: boolean, write: () => void) =>
+          granted && Boolean(onCommit.push(write));
+        const outcome = await work({
+          head: structuredClone(account),
+          byIds: (ids) => source.byIds(ids),
+          linkedTo: (kind, ids) => source.linkedTo(kind, ids),
+          async claimRequest(deviceId, request) {
+            const device = devices.get(id + deviceId)!;
+            return claim(device.lastRequest < request, () => (device.lastRequest = request));
+          },
+          claimSlug: async (slug) =>
+            claim(
+              !findAccount((other) => other.slug === slug && other.id !== id),
+              () => (account.slug = slug),
+            ),
+          receipted: async (itemIds) =>
+            itemIds.filter((itemId) => receipts.some((receipt) => receipt.itemId === itemId)),
+          writtenAt: async (ids) =>
+            new Map(ids.map((rowId) => [rowId, rows.get(rowId)?.writtenAt ?? 0])),
+          withFiles: async () => [],
+          noteErasure: async () => {},
+          async save(written, newReceipts, revision) {
+            onCommit.push(() => {
+              for (const row of written) rows.set(row.id, row);
+              receipts.push(...newReceipts);
+              account.revision = revision;
+              watchers.wake(id);
+            });
+          },
+        });
+        for (const write of onCommit) write();
+        return outcome;
+      });
+      queue = result.catch(() => {});
+      return result;
+    },
+
+    async changes(account, { since, deviceId, skipJournal }) {
+      const practice = practices.get(account.id)!;
+      const all = rowsOf(account).filter(
+        (row) => row.revision > since && !(skipJournal && journalKinds.includes(row.kind)),
+      );
+      const rows = all.slice(0, pageRows);
+      const more = all.length > rows.length;
+      const revision = more ? rows.at(-1)!.revision : practice.account.revision;
+      const receipts = practice.receipts.filter(
+        (each) => each.deviceId === deviceId && each.revision > since && each.revision <= revision,
+      );
+      return { rows, more, revision, receipts: receipts.map(({ itemId }) => itemId) };
+    },
+
+    async journal(account, upTo) {
+      const all = rowsOf(account)
+        .filter((row) => row.revision <= upTo && journalKinds.includes(row.kind))
+        .reverse();
+      return { rows: all.slice(0, pageRows), left: Math.max(0, all.length - pageRows) };
+    },
+  };
+
+  return { accounts, practices: store, watch: watchers.watch };
+}
