@@ -36,10 +36,10 @@ const isEverydayForm = formsOfTable(EVERYDAY_FORMS, unchanged);
 const HUMAN_VERB = new RegExp(`^(?:${wordList(HUMAN_VERBS).join('|')})(?:а|ет|ла?)?(?:ся|сь)?$`);
 const ADVERB =
   /^(?:не|уже|еще|опять|снова|тоже|также|вчера|сегодня|впервые|часто|долго|очень|мне|ей|ему)$/;
-const VERB = /(?:[аяиы]л[аио]?|шел|шла|[аеяую]ет|ит|ют|[аяие]ть|ся|сь)$/;
+const VERB_OR_ADVERB = /(?:[аяиы]л[аио]?|шел|шла|[аеяую]ет|жет|ит|ют|[аяие]ть|ся|сь|[нклш]о)$/;
 const SINGULAR_VERB = /(?:[аяеиыу]л|[аяеиыуш]ла|[аеяую]ет|ит)(?:ся|сь)?$/;
 const PREPOSITION = /^(?:во?|на|из|под|по|о|об|от|до|за|для|ко?|со?|у|при|про|без)$/;
-const BEFORE_PERSON = /^(?:со?|у|словам|мнению)$/;
+const BEFORE_PERSON = /^(?:со?|у|для|словам|мнению)$/;
 const SET_PHRASE = /^(?:вер\S+ во?|надежд\S+ на|любов\S+ ко?|роман\S* (?:с|со|о|об)|слава богу)$/;
 const MONTH = /^(?:март[аеу]|ма[яюе])$/;
 const BEFORE_MONTH = /^(?:в|до|начал.|конц.|конец|середин.|\S+ого)$/;
@@ -90,7 +90,7 @@ export function mayHaveNounAfter(word: Word): boolean {
   return (
     after === 'и' ||
     after === 'или' ||
-    !(isFunctionWord(after) || ADVERB.test(after) || VERB.test(after))
+    !(isFunctionWord(after) || ADVERB.test(after) || VERB_OR_ADVERB.test(after))
   );
 }
 

@@ -25,8 +25,15 @@ const OTHER_SURNAME = endingIn(
 const UNMISTAKABLE_SURNAME = endingIn(
   '..енко|..ейко|швили|дзе',
   `..(?:улл?ин|[тд]динов|баев|беков|ханов)${POSSESSIVE_CASE}`,
-  `..(?:[^аеиоу]чук|[нл]юк|(?:[сзкмгчбтр]|ан|[аеу]л|ь)ян|штейн)${NOUN_CASE}`,
+  `..(?:[^аеиоу]чук|[нл]юк|(?:[сзкмгч]|[аю]н|[аоу]р|[ау]л|ат)ян|штейн)${NOUN_CASE}`,
   '...(?:[oe]va?|enko|chuk|sk(?:y|iy|ii|aya|aia))|shvili|dze',
+);
+// Adjectives never end so, though they do in «-овна» and «-овной».
+const UNMISTAKABLE_PATRONYMIC = endingIn(
+  `..[ое]вич${NOUN_CASE}`,
+  '....[ое]вн[еу]',
+  '[oe]v(?:ich|na)',
+  '(?:михайло|яковле)вн(?:а|ы|ой)',
 );
 const WOMANS_SURNAME = endingIn('...[ое]в[ау]');
 const SURNAME_OR_ADJECTIVE = endingIn('...[ое]в(?:ой|ым)', `..(?:[ое]вс|инс|ц)к${ADJECTIVE_CASE}`);
@@ -47,7 +54,7 @@ export const endsLikePatronymic = (key: string): boolean => PATRONYMIC.test(key)
 export const isPatronymic = (key: string): boolean =>
   isBuiltOnName(key, PATRONYMIC) ||
   isBuiltOnName(key, CLIPPED_PATRONYMIC) ||
-  (PATRONYMIC.test(key) && /^(?:михайл|яковл|[a-z])/.test(key));
+  UNMISTAKABLE_PATRONYMIC.test(key);
 
 /** Holds in any letter case. */
 export const isSurname = (key: string): boolean =>

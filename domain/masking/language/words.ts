@@ -22,6 +22,8 @@ const WORD = new RegExp(`[${LETTERS}][${MARKS}${LETTERS}]*`, 'g');
 const MARK = new RegExp(`[${MARKS}]`, 'g');
 const CYRILLIC = /[Ѐ-ӿ]/;
 const SENTENCE_BREAK = /[.!?…:\n•*]|[«"“„]$|--|\d\)|[\ud800-\udbff]/;
+// No name is longer, and the limit bounds the cost of every pattern that reads a key.
+const LONGEST_KEY = 48;
 const FULL_STOP = /[.!?]\s|\n/;
 const NAME_GAP = /^(?:[ \t\u00a0\u2009\u202f]{1,3}|[-‐‑–'’])$/;
 
@@ -56,7 +58,7 @@ export function splitWords(text: string): Word[] {
       start,
       end: start + spelling.length,
       text: spelling,
-      key: fold(spelling),
+      key: fold(spelling.slice(0, LONGEST_KEY)),
       letterCase,
       isLatin: isLatin(spelling),
       opensSentence: !previous || SENTENCE_BREAK.test(gapBefore),

@@ -15,8 +15,6 @@ import type { Person } from '../types';
 const CLOSENESS = ['literal', 'derived', 'sound'] as const;
 export type CardMatch = { person: number; closeness: (typeof CLOSENESS)[number] };
 
-const MOST_INITIALS = 4;
-
 type CardWord = { key: string; person: number };
 
 /** A card may say «Анна (мама Пети)», and an alias may hold a name among ordinary words. */
@@ -41,18 +39,6 @@ const spokenPatronymic = (key: string) =>
     .replace(/еевна$/, 'евна')
     .replace(/новна$/, 'нна');
 
-/** Every choice of the words' first letters, each in alphabetical order. */
-function initialsOf(keys: readonly string[]): string[] {
-  const letters = keys
-    .slice(0, MOST_INITIALS)
-    .map((key) => key.charAt(0))
-    .sort();
-  return letters.reduce<string[]>(
-    (sets, letter) => [...sets, letter, ...sets.map((set) => set + letter)],
-    [],
-  );
-}
-
 function indexBySound(words: readonly CardWord[]): Map<string, number[]> {
   const people = new Map<string, number[]>();
   for (const { key, person } of words) {
@@ -71,7 +57,7 @@ function possibleStems(key: string): string[] {
 export class Cards {
   private readonly forms = new NameLexicon<number>();
   private readonly byFullName = new Map<string, number[]>();
-  private readonly byInitials = new Map<string, number[]>();
+  private readonly initials: string[][] = [];
   private readonly latinWords: CardWord[] = [];
   private readonly cyrillicWords: CardWord[] = [];
   private readonly latinBySound = lazy(() => indexBySound(this.latinWords));
@@ -81,7 +67,7 @@ export class Cards {
     people.forEach((card, person) => {
       const keys = nameWordsOf(card).map(({ key }) => key);
       for (const key of keys) if (key.length > 1) this.add({ key, person });
-      for (const initials of initialsOf(keys)) append(this.byInitials, initials, person);
+      this.initials.push(keys.map((key) => key.charAt(0)));
     });
   }
 
@@ -100,9 +86,10 @@ export class Cards {
     return matches.sort((a, b) => CLOSENESS.indexOf(a.closeness) - CLOSENESS.indexOf(b.closeness));
   }
 
-  /** The people who have all of these initials, in any order. */
-  withInitials(letters: string): readonly number[] {
-    return this.byInitials.get([...letters].sort().join('')) ?? [];
+  /** Whether each letter, in any order, opens a word of its own on the person's card. */
+  hasInitials(person: number, letters: string): boolean {
+    const initials = this.initials[person] ?? [];
+    return initials.reduce((rest, initial) => rest.replace(initial, ''), letters) === '';
   }
 
   private add({ key, person }: CardWord): void {

@@ -4,7 +4,8 @@ import { wordBefore, type Word } from '../language/words';
 const AFTER_INITIAL = /^\.[ \u00a0\u202f]?$/;
 const LABELLED =
   /^(?:витамин|гепатит|план|пункт|вариант|тип|групп|класс|корпус|точк|букв|категори|приложени)/;
-const ABBREVIATION = /^(?:т[едкпнч]|ио|нэ|ps|nb)$/;
+const ABBREVIATION = /^(?:т[едкпнч]|ио|нэ)$/;
+const NOT_INITIALS = /^(?:я|ps|nb|[a-z])$/;
 
 const isLetter = (word: Word | undefined): word is Word => word?.key.length === 1;
 const isDotted = (word: Word) => word.gapAfter.startsWith('.') && !word.gapAfter.startsWith('..');
@@ -30,6 +31,15 @@ function lettersFrom(first: Word): Word[] {
   return letters;
 }
 
+/** «витамин Д», «2019 г.», «В12», and the first letter of «Т. е.». */
+function isLabelOrUnit(letter: Word): boolean {
+  const { key, gapBefore, gapAfter, next } = letter;
+  if (/\d\s?$/.test(gapBefore) || /^-?\d/.test(gapAfter)) return true;
+  if (next?.letterCase === 'lower' && isDotted(next) && ABBREVIATION.test(key + next.key))
+    return true;
+  return LABELLED.test(wordBefore(letter)?.key ?? '');
+}
+
 type Evidence = { names: ReadonlySet<Word>; areOwnInitials: (letters: string) => boolean };
 
 function areInitials(
@@ -43,13 +53,8 @@ function areInitials(
   const followsName = isName(wordBefore(first));
   const besideName = followsName || isName(namePartAfter(last));
   const isLoneWord = letters.length === 1 && isFunctionWord(spelled);
-  if (
-    /\d\s?$/.test(first.gapBefore) &&
-    (first.letterCase === 'lower' || !besideName) &&
-    letters.length === 1
-  )
+  if (letters.length === 1 && isLabelOrUnit(first) && !(besideName && first.letterCase !== 'lower'))
     return false;
-  if (/^-?\d/.test(last.gapAfter) || LABELLED.test(wordBefore(first)?.key ?? '')) return false;
 
   if (first.letterCase === 'lower') {
     if (ABBREVIATION.test(spelled)) return besideName && areOwnInitials(spelled);
@@ -63,7 +68,7 @@ function areInitials(
     );
   }
   if (besideName || areOwnInitials(spelled)) return true;
-  return !ABBREVIATION.test(spelled) && spelled !== 'я' && (letters.length > 1 || !first.isLatin);
+  return !NOT_INITIALS.test(spelled);
 }
 
 /** «Иванова А.С.», «с М. поссорилась», and the own client's «АС». */

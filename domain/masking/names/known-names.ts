@@ -1,7 +1,9 @@
 import {
   actsAsPerson,
+  isFunctionWord,
   isIntroduced,
   isMonth,
+  isSubject,
   namesThing,
   opensSetPhrase,
   ownsSomething,
@@ -15,13 +17,11 @@ const SHORTEST_TELLING_SOUND = 5;
 
 function behavesAsName(word: Word, facts: WordFacts): boolean {
   if (facts.mayBePossessive && ownsSomething(word)) return true;
-  if (facts.ordinary === 'everyday')
-    return (
-      facts.knownAs === 'name' &&
-      facts.part === 'given' &&
-      facts.matches.length > 0 &&
-      actsAsPerson(word)
-    );
+  if (facts.ordinary === 'everyday') {
+    const isListedName =
+      facts.knownAs === 'name' && facts.part === 'given' && facts.matches.length > 0;
+    return isListedName && actsAsPerson(word);
+  }
   const after = wordAfter(word);
   const hasSurnameAfter =
     word.letterCase === 'title' && after?.letterCase === 'title' && !namesThing(after);
@@ -34,9 +34,8 @@ function ordinaryWordIsName(word: Word, facts: WordFacts): boolean {
   const isOnCard = facts.matches.some(({ closeness }) => closeness === 'literal');
   if (facts.ordinary === 'everyday' && !isOnCard) return TOLD_BY_YO.test(word.text);
   if (opensSetPhrase(word)) return false;
-  return word.letterCase === 'lower'
-    ? !!facts.ownMatch && word.inUncasedSentence
-    : facts.matches.length > 0;
+  if (word.letterCase !== 'lower') return facts.matches.length > 0;
+  return word.inUncasedSentence && (!!facts.ownMatch || (isOnCard && isSubject(word)));
 }
 
 /** Rules and rough sounds also fit ordinary words that no table lists. */
@@ -54,10 +53,14 @@ export function isKnownName(word: Word, facts: WordFacts): boolean {
   const isListed = facts.matches.length > 0;
   if (word.key.length < 2 || !(isListed || facts.knownAs) || isMonth(word)) return false;
   if (!isListed) {
+    if (isFunctionWord(word.key)) return false;
     if (word.letterCase === 'upper' && word.key.length <= LONGEST_ABBREVIATION) return false;
     if (facts.part !== 'given' && namesThing(word)) return false;
   }
-  if (hasTellingCapital(word)) return true;
+  if (hasTellingCapital(word)) {
+    const isFarFetched = facts.knownAs === 'derived' && !facts.mayBePossessive;
+    return isListed || !(isFarFetched && facts.ordinary === 'everyday');
+  }
   if (facts.ordinary) return ordinaryWordIsName(word, facts);
   return word.letterCase !== 'lower' || isSafeInLowerCase(word, facts);
 }

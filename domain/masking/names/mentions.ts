@@ -64,7 +64,7 @@ export function identifyPeople(
       letters.length <= 3 &&
       words.every((word) => word.key.length === 1 || word.letterCase === 'upper');
     return isInitials
-      ? cards.withInitials(letters).find((person) => mentioned.has(person))
+      ? [...mentioned].find((person) => cards.hasInitials(person, letters))
       : undefined;
   }
 

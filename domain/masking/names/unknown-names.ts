@@ -18,9 +18,10 @@ import {
 import { hasTellingCapital, wordAfter, wordBefore, type Word } from '../language/words';
 import type { WordFacts } from './word-facts';
 
-const ADJECTIVE = /(?:[иыо]й|[ая]я|[ое]е|ую|[ое]го|[ое]му|[иы](?:[мхе]|ми)|(?:ск|[чнь]н|ов)ом)$/;
+const ADJECTIVE =
+  /(?:[иыо]й|[ая]я|[ое]е|ую|[ое]го|[ое]му|[иы](?:[мхе]|ми)|(?:ск|[чнь]н|ов)ом|[жьх]нем)$/;
 const ABSTRACT_NOUN = /(?:и[яиюе]|ией|ств[оауе]|ост[ьи])$/;
-const MANS_SURNAME = /...[ое]в$/;
+const SURNAME_AS_SUBJECT = /(?:...[ое]в|..[кхшж]ина?|..[сц]к(?:ий|ая)|...(?:ман|берг|сон))$/;
 const POLITE_YOU = /^(?:вы|вас|вами?|ваш.{0,3})$/;
 const TURKIC_PATRONYMIC = /^(?:оглы|кызы|улы)$/;
 
@@ -48,7 +49,7 @@ function uncapitalisedWordIsName(word: Word): boolean {
   if (!(word.opensSentence || word.inUncasedSentence) || !wordAfter(word)) return false;
   if (isSurnameOrAdjective(word.key)) return !mayHaveNounAfter(word);
   if (!word.opensSentence) return false;
-  return MANS_SURNAME.test(word.key)
+  return SURNAME_AS_SUBJECT.test(word.key)
     ? isSubject(word)
     : endsLikeSurname(word.key) && actsAsPerson(word);
 }
@@ -79,9 +80,10 @@ export function continuesName(
   if (word.letterCase === 'lower' && hasTellingCapital(name) && nameFacts.part !== 'patronymic')
     return false;
 
+  if (isOnSameCard) return true;
+
   const isHyphenated = (word.start < name.start ? word.gapAfter : word.gapBefore).trim() !== '';
   if (facts.part === nameFacts.part && !isHyphenated) return false;
-  if (isOnSameCard) return true;
   if (facts.ordinary === 'everyday') return false;
   const isWrittenAlike = word.letterCase === name.letterCase;
   if (facts.knownAs) return isWrittenAlike || nameFacts.part === 'patronymic';

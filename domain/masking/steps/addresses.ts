@@ -9,8 +9,13 @@ const HANDLE_CUES =
 const SERVICES = 'telegram|whatsapp|viber|skype|zoom|instagram|signal|premium';
 
 // Each pattern begins at the edge of a run or at a literal, so a long run is read only once.
-const EMAIL = `(?<![${ALPHANUMERIC}._%+-])[${ALPHANUMERIC}._%+-]+(?:@| @ (?=${LABEL}\\.[a-z]))${LABEL}(?:\\.${LABEL}){0,8}`;
-const DICTATED_EMAIL = `(?<![${ALPHANUMERIC}._-])(?:${LABEL} точка ){0,3}[${ALPHANUMERIC}._-]+ собач?ка ${LABEL}(?: точка |\\.)(?:${ZONES}|ру|ком|нет|орг)(?![${ALPHANUMERIC}])`;
+const MAILBOX = `(?<![${ALPHANUMERIC}._%+-])[${ALPHANUMERIC}._%+-]+`;
+const DOT = '(?:\\.| (?:точка|dot) | ?[[(](?:точка|dot)[\\])] ?)';
+const SPOKEN_JOIN = '(?: (?:точка|дефис|тире|(?:нижнее )?подч[её]ркивание) | (?=\\d))';
+const SPOKEN_AT = '(?: ?@ ?| собач?ка | ?[[(](?:собака|at)[\\])] ?)';
+const EMAIL = `${MAILBOX}@${LABEL}(?:\\.${LABEL}){0,8}`;
+// «пишет @anna.k» is a handle after a word, not a mailbox «пишет».
+const DICTATED_EMAIL = `${MAILBOX}(?:${SPOKEN_JOIN}[${ALPHANUMERIC}._-]{1,63}){0,4}(?! @\\S)${SPOKEN_AT}${LABEL}(?:${DOT}${LABEL}){1,8}`;
 const LINK_WITH_SCHEME = `(?:(?<![a-z])[a-z]{2,10}://|www\\.)${REST_OF_LINK}+`;
 const LINK_WITH_PATH = `(?<![a-z0-9-])(?:[a-z0-9-]{1,63}\\.){1,4}[a-z]{2,12}/${REST_OF_LINK}+`;
 const BARE_SITE = `(?<![${ALPHANUMERIC}-])(?:${LABEL}\\.){1,4}(?:${ZONES})(?![${ALPHANUMERIC}])(?:/${REST_OF_LINK}*)?`;

@@ -21,8 +21,9 @@ function addNeighbours(names: Set<Word>, factsOf: FactsOf): void {
 export function findNames({ words, people, ownCount }: Note): Finding[] {
   const cards = new Cards(people);
   const factsOf = wordFacts(cards, ownCount);
+  const ownPeople = people.slice(0, ownCount);
   const areOwnInitials = (letters: string) =>
-    cards.withInitials(letters).some((person) => person < ownCount);
+    ownPeople.some((_, person) => cards.hasInitials(person, letters));
 
   const names = new Set(
     words.filter((word) => isKnownName(word, factsOf(word)) || isUnknownName(word, factsOf(word))),

@@ -2,7 +2,7 @@ import type { Finding, Note } from '../types';
 
 const SPACE = ' \\t\\u00a0\\u2007\\u2009\\u202f';
 const DASH = '\\u2010-\\u2015\\u2212-';
-const SEPARATOR = `(?:[()${SPACE}${DASH}]{1,3}|[./])?`;
+const SEPARATOR = `(?:[()${SPACE}${DASH}]{1,4}|[./])?`;
 const DAY = '(?:0?[1-9]|[12]\\d|3[01])';
 const MONTH = '(?:0?[1-9]|1[0-2])';
 const YEAR = '(?:19|20)\\d\\d';
