@@ -31,13 +31,15 @@ const isEverydayNoun = formsOfTable(EVERYDAY_NOUNS, (noun) => [
   ...pluralForms(noun),
 ]);
 const isEverydayAdjective = formsOfTable(EVERYDAY_ADJECTIVES, adjectiveForms);
-const isEverydayForm = formsOfTable(EVERYDAY_FORMS, unchanged);
+export const isEverydayForm = formsOfTable(EVERYDAY_FORMS, unchanged);
 
 const HUMAN_VERB = new RegExp(`^(?:${wordList(HUMAN_VERBS).join('|')})(?:а|ет|ла?)?(?:ся|сь)?$`);
 const ADVERB =
   /^(?:не|уже|еще|опять|снова|тоже|также|вчера|сегодня|впервые|часто|долго|очень|мне|ей|ему)$/;
 const VERB_OR_ADVERB = /(?:[аяиы]л[аио]?|шел|шла|[аеяую]ет|жет|ит|ют|[аяие]ть|ся|сь|[нклш]о)$/;
-const SINGULAR_VERB = /(?:[аяеиыу]л|[аяеиыуш]ла|[аеяую]ет|ит)(?:ся|сь)?$/;
+// «Нервов не хватает» has no subject.
+const SINGULAR_VERB =
+  /^(?!хват|быва|существу|станов|оста).*(?:[аяеиыу]л|[аяеиыуш]ла|[аеяую]ет|ит)(?:ся|сь)?$/;
 const PREPOSITION = /^(?:во?|на|из|под|по|о|об|от|до|за|для|ко?|со?|у|при|про|без)$/;
 const BEFORE_PERSON = /^(?:со?|у|для|словам|мнению)$/;
 const SET_PHRASE = /^(?:вер\S+ во?|надежд\S+ на|любов\S+ ко?|роман\S* (?:с|со|о|об)|слава богу)$/;
@@ -93,6 +95,10 @@ export function mayHaveNounAfter(word: Word): boolean {
     !(isFunctionWord(after) || ADVERB.test(after) || VERB_OR_ADVERB.test(after))
   );
 }
+
+/** «Славе он не доверяет». */
+export const precedesPronoun = (word: Word): boolean =>
+  /[еую]$/.test(word.key) && /^она?$/.test(wordAfter(word)?.key ?? '');
 
 /** «вера в себя», «слава богу». */
 export const opensSetPhrase = (word: Word): boolean =>

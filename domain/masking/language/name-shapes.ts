@@ -25,7 +25,7 @@ const OTHER_SURNAME = endingIn(
 const UNMISTAKABLE_SURNAME = endingIn(
   '..енко|..ейко|швили|дзе',
   `..(?:улл?ин|[тд]динов|баев|беков|ханов)${POSSESSIVE_CASE}`,
-  `..(?:[^аеиоу]чук|[нл]юк|(?:[сзкмгч]|[аю]н|[аоу]р|[ау]л|ат)ян|штейн)${NOUN_CASE}`,
+  `..(?:[^у]чук|[нл]юк|(?:[сзкмгчо]|[аю]н|[аоу]р|[ау]л|ат)ян|штейн)${NOUN_CASE}`,
   '...(?:[oe]va?|enko|chuk|sk(?:y|iy|ii|aya|aia))|shvili|dze',
 );
 // Adjectives never end so, though they do in «-овна» and «-овной».

@@ -3,15 +3,17 @@ import {
   isFunctionWord,
   isIntroduced,
   isMonth,
+  isRole,
   isSubject,
   namesThing,
   opensSetPhrase,
   ownsSomething,
+  precedesPronoun,
 } from '../language/context';
 import { hasTellingCapital, wordAfter, type Word } from '../language/words';
 import type { WordFacts } from './word-facts';
 
-const TOLD_BY_YO = /^(?:тём(?:[аыеу]|ой)?|лёнь)$/i;
+const TOLD_BY_YO = /^(?:тём(?:[аыеу]|ой)?|лёнь|лёвой)$/i;
 const LONGEST_ABBREVIATION = 3;
 const SHORTEST_TELLING_SOUND = 5;
 
@@ -22,6 +24,7 @@ function behavesAsName(word: Word, facts: WordFacts): boolean {
       facts.knownAs === 'name' && facts.part === 'given' && facts.matches.length > 0;
     return isListedName && actsAsPerson(word);
   }
+  if (word.opensSentence && !isRole(word.key) && precedesPronoun(word)) return true;
   const after = wordAfter(word);
   const hasSurnameAfter =
     word.letterCase === 'title' && after?.letterCase === 'title' && !namesThing(after);

@@ -1,4 +1,4 @@
-import { isEverydayWord, isHomonym } from '../language/context';
+import { isEverydayForm, isEverydayWord, isHomonym } from '../language/context';
 import { findGivenNames } from '../language/given-names';
 import { endsLikePatronymic, isPatronymic, isSurname } from '../language/name-shapes';
 import type { Word } from '../language/words';
@@ -46,7 +46,8 @@ function describe(key: string, cards: Cards, ownCount: number): WordFacts {
 
   let ordinary: WordFacts['ordinary'];
   if (isHomonym(key)) ordinary = 'homonym';
-  else if (isEverydayWord(key)) ordinary = 'everyday';
+  else if (isEverydayWord(key))
+    ordinary = caseForm && !isEverydayForm(key) ? 'homonym' : 'everyday';
 
   return {
     matches: [...ownMatches, ...matches.filter(({ person }) => person >= ownCount)],

@@ -13,9 +13,10 @@ const MAILBOX = `(?<![${ALPHANUMERIC}._%+-])[${ALPHANUMERIC}._%+-]+`;
 const DOT = '(?:\\.| (?:точка|dot) | ?[[(](?:точка|dot)[\\])] ?)';
 const SPOKEN_JOIN = '(?: (?:точка|дефис|тире|(?:нижнее )?подч[её]ркивание) | (?=\\d))';
 const SPOKEN_AT = '(?: ?@ ?| собач?ка | ?[[(](?:собака|at)[\\])] ?)';
+const SPOKEN_ZONE = `(?:[a-z]{2,24}|ру|рф|рус|су|ком|нет|орг)(?![${ALPHANUMERIC}])`;
 const EMAIL = `${MAILBOX}@${LABEL}(?:\\.${LABEL}){0,8}`;
 // «пишет @anna.k» is a handle after a word, not a mailbox «пишет».
-const DICTATED_EMAIL = `${MAILBOX}(?:${SPOKEN_JOIN}[${ALPHANUMERIC}._-]{1,63}){0,4}(?! @\\S)${SPOKEN_AT}${LABEL}(?:${DOT}${LABEL}){1,8}`;
+const DICTATED_EMAIL = `${MAILBOX}(?:${SPOKEN_JOIN}[${ALPHANUMERIC}._-]{1,63}){0,4}(?! @\\S)${SPOKEN_AT}${LABEL}(?:${DOT}${LABEL}){0,7}${DOT}${SPOKEN_ZONE}`;
 const LINK_WITH_SCHEME = `(?:(?<![a-z])[a-z]{2,10}://|www\\.)${REST_OF_LINK}+`;
 const LINK_WITH_PATH = `(?<![a-z0-9-])(?:[a-z0-9-]{1,63}\\.){1,4}[a-z]{2,12}/${REST_OF_LINK}+`;
 const BARE_SITE = `(?<![${ALPHANUMERIC}-])(?:${LABEL}\\.){1,4}(?:${ZONES})(?![${ALPHANUMERIC}])(?:/${REST_OF_LINK}*)?`;
