@@ -1,7 +1,7 @@
 import { attachmentFields } from '../records';
 import * as field from '../records/fields';
 import { defineAction } from './define';
-import { blankEntry, conflictedCopy, entryOwner } from './entries';
+import { blankEntry, entryOwner, keepCopy } from './entries';
 
 export const attachmentActions = [
   defineAction(
@@ -13,7 +13,7 @@ export const attachmentActions = [
         const blank = await blankEntry(rows, fields.entryId, owner);
         if (!blank) return rows.remove('attachment', id);
         // A file added to an entry that was deleted elsewhere needs somewhere to live.
-        entry = entry === null ? conflictedCopy(blank, stamp.id) : blank;
+        entry = entry === null ? await keepCopy(rows, blank, stamp.id) : blank;
         await rows.create('entry', entry);
       }
       await rows.create('attachment', {

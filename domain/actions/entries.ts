@@ -64,6 +64,15 @@ export const conflictedCopy = (entry: Entry, causeId: string): Entry => ({
   isSummary: false,
 });
 
+/** An item that is sent again after a restore may find its copy there already, with other text. */
+export async function keepCopy(rows: Workspace, entry: Entry, causeId: string): Promise<Entry> {
+  const copy = conflictedCopy(entry, causeId);
+  const taken = await rows.find('entry', copy.id);
+  if (taken !== undefined && taken?.body !== copy.body) return keepCopy(rows, entry, copy.id);
+  await rows.create('entry', copy);
+  return copy;
+}
+
 async function saveEntry(rows: Workspace, save: z.infer<typeof entrySave>, stamp: Stamp) {
   const written = (entry: Entry): Entry => ({
     ...entry,
@@ -72,7 +81,7 @@ async function saveEntry(rows: Workspace, save: z.infer<typeof entrySave>, stamp
     updatedAt: stamp.at,
   });
   const keepAsCopy = async (loser: Entry) => {
-    if (loser.body.trim()) await rows.create('entry', conflictedCopy(loser, stamp.id));
+    if (loser.body.trim()) await keepCopy(rows, loser, stamp.id);
   };
 
   const current = await rows.find('entry', save.id);
@@ -97,7 +106,7 @@ async function saveEntry(rows: Workspace, save: z.infer<typeof entrySave>, stamp
 }
 
 /** Attachments and drafts go to the heir, or with no heir are deleted along with the entry. */
-async function removeEntry(rows: Workspace, id: string, heirId?: string) {
+export async function removeEntry(rows: Workspace, id: string, heirId?: string) {
   for (const kind of ['attachment', 'draft'] as const) {
     for (const record of await rows.linkedTo(kind, id)) {
       if (record.entryId !== id) continue;
@@ -138,8 +147,17 @@ export const entryActions = [
           await rows.remove('attachment', attachment.id);
         else unseen = true;
       }
-      const heir = unseen ? conflictedCopy(entry, stamp.id) : undefined;
-      if (heir) await rows.create('entry', heir);
+      if (entry.isSummary) {
+        // A client has one id for a summary, so a tombstone would end summaries for good.
+        if (!entry.body || textHash(entry.body) !== seenHash) return;
+        return rows.put('entry', {
+          ...entry,
+          body: '',
+          version: entry.version + 1,
+          updatedAt: stamp.at,
+        });
+      }
+      const heir = unseen ? await keepCopy(rows, entry, stamp.id) : undefined;
       await removeEntry(rows, id, heir?.id);
     },
   ),

@@ -42,6 +42,8 @@ export const actionSchema: z.ZodType<Action> = z.discriminatedUnion(
 );
 export const itemSchema = z.strictObject({ id: field.id, at: field.instant, action: actionSchema });
 
+export const actionTypes = definitions.map(({ type }) => type);
+
 const appliers = new Map(definitions.map(({ type, apply }) => [type, apply]));
 
 /** Fetches in a few queries most of what these items will read. */
@@ -69,3 +71,9 @@ export function applyItem(rows: Workspace, { action, ...stamp }: Item) {
 /** Edits made before access ended are accepted, and erasing always is. */
 export const isWithinAccess = ({ at, action }: Omit<Item, 'id'>, accessUntil: number) =>
   at < accessUntil || action.type === 'client.erase' || action.type === 'inquiry.delete';
+
+/** A device whose clock runs ahead must not win every later conflict. */
+export const noLaterThan = (item: Item, now: number): Item => ({
+  ...item,
+  at: Math.min(item.at, now),
+});

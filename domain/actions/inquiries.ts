@@ -46,16 +46,16 @@ export const inquiryActions = [
     'inquiry.convert',
     { id: field.id, existingClientId: field.id.nullable(), booking },
     async (rows, action, { at }) => {
+      const clientId = action.existingClientId ?? convertedClientId(action.id);
+      const client = await rows.find('client', clientId);
+      // The erasure came first, and would have taken the inquiry along had it come second.
+      if (client === null) return rows.remove('inquiry', action.id);
       const inquiry = await rows.get('inquiry', action.id);
-      if (!inquiry) throw new Refusal('missing');
+      if (!inquiry || (action.existingClientId && !client)) throw new Refusal('missing');
       if (inquiry.status === 'client_created') throw new Refusal('already_converted');
-      const client = action.existingClientId
-        ? await rows.get('client', action.existingClientId)
-        : clientFromInquiry(inquiry, at);
-      if (!client) throw new Refusal('missing');
-      await rows.create('client', client);
+      if (!client) rows.put('client', clientFromInquiry(inquiry, at));
       await book(rows, firstMeetingId(inquiry.id), action.booking, at);
-      rows.put('inquiry', { ...inquiry, status: 'client_created', clientId: client.id });
+      rows.put('inquiry', { ...inquiry, status: 'client_created', clientId });
     },
   ),
 

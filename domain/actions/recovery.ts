@@ -1,8 +1,8 @@
 import { present, unique } from '../collections';
 import { derivedId, textHash } from '../ids';
-import { linksOf, type Entry, type Meeting, type Row, type SyncedRow } from '../records';
+import { linksOf, type Entry, type Inquiry, type Meeting, type Row } from '../records';
 import { eraseClient } from './clients';
-import { conflictedCopy } from './entries';
+import { conflictedCopy, removeEntry } from './entries';
 import { settlePackages } from './packages';
 import type { Workspace } from './workspace';
 
@@ -24,6 +24,24 @@ async function keepLostMarks(rows: Workspace, lost: Meeting) {
   });
 }
 
+async function keepLostConversion(rows: Workspace, { id, status, clientId }: Inquiry) {
+  const current = await rows.find('inquiry', id);
+  if (clientId && current && !current.clientId)
+    rows.put('inquiry', { ...current, status, clientId });
+}
+
+/** Files and drafts of a deleted entry go to a copy of it, or with no copy go too. */
+async function rehouseOrphans(rows: Workspace, offered: Row[]) {
+  for (const { id } of offered) {
+    const row = (await rows.row(id))!;
+    const entryId =
+      row.kind === 'entry' ? id : row.data && 'entryId' in row.data && row.data.entryId;
+    if (!entryId || (await rows.find('entry', entryId)) !== null) continue;
+    const [heir] = await rows.linkedTo('entry', entryId);
+    await removeEntry(rows, entryId, heir?.id);
+  }
+}
+
 async function repeatErasures(rows: Workspace, offered: Row[], at: number) {
   const named = offered.flatMap((row) => [row.id, ...linksOf(row)]);
   await rows.preload(named);
@@ -32,44 +50,38 @@ async function repeatErasures(rows: Workspace, offered: Row[], at: number) {
     const row = await rows.row(id);
     if (row?.kind === 'client' && !row.data) await eraseClient(rows, id, at);
   }
-  for (const { id } of offered) {
-    const row = await rows.row(id);
-    if (row?.kind !== 'attachment' && row?.kind !== 'draft') continue;
-    if (row.data && (await rows.find('entry', row.data.entryId)) === null)
-      await rows.remove(row.kind, id);
-  }
 }
 
-type Recovery = {
-  offered: SyncedRow[];
-  /** The revision at which the content of each stored row was written. */
-  writtenAt: Map<string, number>;
-  /** Revisions from this one on were written after the restore. */
-  firstNewRevision: number;
-  at: number;
+/** An offered row, and how it stands to the stored one. */
+type Version = {
+  row: Row;
+  isLater: boolean;
+  /** A restore came between the two, so whoever wrote the later never saw the earlier. */
+  isParted: boolean;
 };
 
+async function recoverRow(rows: Workspace, { row, isLater, isParted }: Version) {
+  const stored = (await rows.row(row.id)) ?? row;
+  // An inquiry converted again may have a series where its first meeting was a single one.
+  if (stored.kind !== row.kind) return;
+  const [earlier, later] = isLater ? [stored, row] : [row, stored];
+  if (earlier.data && later.data) rows.put(later.kind, later.data);
+  else await rows.remove(row.kind, row.id);
+  if (!isParted) return;
+
+  const { kind, data } = earlier.data ? earlier : later;
+  if (!data) return;
+  if (kind === 'entry') await keepLostText(rows, data);
+  if (kind === 'meeting') await keepLostMarks(rows, data);
+  if (kind === 'inquiry') await keepLostConversion(rows, data);
+}
+
 /** Takes back the rows that a restore lost. The later version wins, and nothing deleted returns. */
-export async function recoverRows(
-  rows: Workspace,
-  { offered, writtenAt, firstNewRevision, at }: Recovery,
-) {
+export async function recoverRows(rows: Workspace, versions: Version[], at: number) {
+  const offered = versions.map(({ row }) => row);
   await rows.preload(offered.map(({ id }) => id));
-  for (const row of offered) {
-    const stored = writtenAt.get(row.id) ?? 0;
-    if (stored >= firstNewRevision && row.kind === 'entry') {
-      if (row.data) await keepLostText(rows, row.data);
-      else {
-        const current = await rows.find('entry', row.id);
-        await rows.remove('entry', row.id);
-        if (current) await keepLostText(rows, current);
-      }
-    } else if (!row.data) await rows.remove(row.kind, row.id);
-    else if (stored >= firstNewRevision && row.kind === 'meeting')
-      await keepLostMarks(rows, row.data);
-    else if (row.revision > stored && (await rows.find(row.kind, row.id)) !== null)
-      rows.put(row.kind, row.data);
-  }
+  for (const version of versions) await recoverRow(rows, version);
+  await rehouseOrphans(rows, offered);
   await repeatErasures(rows, offered, at);
   await settlePackages(rows);
 }

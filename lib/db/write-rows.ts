@@ -100,7 +100,7 @@ export async function writeRows(tx: Transaction, writes: readonly RowWrite[]) {
     tx,
     'records',
     records.sort((a, b) => a.seq - b.seq),
-    'on conflict (seq) do update set revision = excluded.revision, at = excluded.at, until = excluded.until, data = excluded.data',
+    'on conflict (seq) do update set kind = excluded.kind, revision = excluded.revision, at = excluded.at, until = excluded.until, data = excluded.data',
   );
   insertAll(tx, 'labels', labels);
   const steps = [...counts].flatMap(([name, value]) => (value ? [{ name, value }] : []));

@@ -1,35 +1,64 @@
+import { sql } from 'kysely';
 import {
   actionSchema,
   applyItem,
+  isWithinAccess,
   Refusal,
   type Action,
   type Change,
   type Item,
 } from '@/domain/actions';
-import { conflictedCopyId, textHash } from '@/domain/ids';
+import { END_OF_TIME } from '@/domain/calendar/occurrences';
+import { conflictedCopyId, idsIn, textHash } from '@/domain/ids';
+import type { Entry } from '@/domain/records';
 import type { Transaction } from '../db/database';
 import { readLocals } from '../db/locals';
 import { workspaceOf } from '../db/records';
 import { listOf, query } from '../db/schema';
 import { purgeDeletedWords } from '../db/write-rows';
 import type { Device } from '../device';
-import { changedIds, readOutbox, rebase, wholeOutbox, writeLocalChanges } from './replay';
+import {
+  changedIds,
+  readOutbox,
+  rebase,
+  wholeOutbox,
+  writeLocalChanges,
+  type OutboxItem,
+} from './replay';
 import { freshRetries } from './retries';
 
-/** Folds a save into the unsent save before it, when neither met a conflict. */
-async function mergeSave(tx: Transaction, { at, action }: Item, changes: Change[]) {
+/** Folds a save into the unsent save before it, when one does exactly what the two would. */
+async function mergeSave(tx: Transaction, item: Item, changes: Change[], accessUntil: number) {
+  const { at, action } = item;
   if (action.type !== 'entry.save' || changedIds(changes).join() !== action.id) return false;
+  const mention = `%${action.id}%`;
   const lastOnEntry = wholeOutbox
     .clearOrderBy()
     .orderBy('seq', 'desc')
-    .where('rowIds', 'like', `%${action.id}%`)
+    .where((where) => where('rowIds', 'like', mention).or('action', 'like', mention))
     .limit(1);
   const [earlier] = await readOutbox(tx, lastOnEntry);
   if (!earlier || earlier.everSent || earlier.action.type !== 'entry.save') return false;
   const continues =
-    earlier.action.id === action.id && textHash(earlier.action.body) === action.baseHash;
-  if (!continues || earlier.rowIds.includes(conflictedCopyId(earlier.id))) return false;
-  const merged = { ...earlier.action, body: action.body, version: action.version };
+    earlier.action.id === action.id &&
+    textHash(earlier.action.body) === action.baseHash &&
+    earlier.at <= at &&
+    isWithinAccess(earlier, accessUntil) === isWithinAccess(item, accessUntil);
+  const metConflict = earlier.rowIds.includes(conflictedCopyId(earlier.id));
+  if (!continues || metConflict || textHash(action.body) === earlier.action.baseHash) return false;
+
+  // Another device may have reached the same text, and then the earlier save's base is gone.
+  const reachedElsewhere = await tx.first(
+    query
+      .selectFrom('shadows')
+      .select('id')
+      .where('id', '=', action.id)
+      .where(sql`data ->> 'body'`, 'in', [earlier.action.body, action.body]),
+  );
+  if (reachedElsewhere) return false;
+
+  const version = (changes[0]!.after.data as Entry).version - 1;
+  const merged = { ...earlier.action, body: action.body, version };
   tx.run(
     query
       .updateTable('outbox')
@@ -50,10 +79,11 @@ export async function enqueue(
   if (!checked.success) throw new Refusal('invalid');
   // Applied as the server will read it, with no undefined field to blank a stored one.
   const json = JSON.stringify(checked.data);
-  const { clockOffset } = await readLocals(tx, 'clockOffset');
+  const { clockOffset, user } = await readLocals(tx, 'clockOffset', 'user');
   const item: Item = {
     id: device.newId(),
-    at: Math.round(madeAt + clockOffset),
+    // The server would refuse for good a date outside the calendar.
+    at: Math.min(Math.max(0, Math.round(madeAt + clockOffset)), END_OF_TIME),
     action: JSON.parse(json),
   };
 
@@ -61,7 +91,7 @@ export async function enqueue(
   if (!changes.length) return changes;
   await writeLocalChanges(tx, changes);
   if (action.type === 'client.erase') purgeDeletedWords(tx);
-  if (!(await mergeSave(tx, item, changes))) {
+  if (!(await mergeSave(tx, item, changes, user?.accessUntil ?? 0))) {
     const rowIds = JSON.stringify(changedIds(changes));
     tx.run(
       query
@@ -75,24 +105,41 @@ export async function enqueue(
 export const dispatch = (device: Device, action: Action, madeAt?: number) =>
   device.db.write((tx) => enqueue(tx, device, action, madeAt));
 
-export const retryItem = ({ db }: Device, id: string) =>
-  db.write(async (tx) =>
-    tx.run(
-      query
-        .updateTable('outbox')
-        .set({ ...freshRetries, state: 'pending' })
-        .where('id', '=', id)
-        .where('state', 'in', ['pending', 'failed']),
-    ),
+export const requeue = (tx: Transaction, id: string) =>
+  tx.run(
+    query
+      .updateTable('outbox')
+      .set({ ...freshRetries, state: 'pending' })
+      .where('id', '=', id)
+      .where('state', 'in', ['pending', 'failed']),
   );
+
+export const retryItem = ({ db }: Device, id: string) => db.write(async (tx) => requeue(tx, id));
 
 /** Returns the other items that go with it, because they need rows that it creates. */
 async function discard(tx: Transaction, id: string) {
+  const [failed] = await readOutbox(
+    tx,
+    wholeOutbox.where('id', '=', id).where('state', '=', 'failed'),
+  );
+  if (!failed) return [];
   const refusedAnyway = new Set((await rebase(tx, async () => {})).map((item) => item.id));
   const refused = await rebase(tx, async () =>
-    tx.run(query.deleteFrom('outbox').where('id', '=', id).where('state', '=', 'failed')),
+    tx.run(query.deleteFrom('outbox').where('id', '=', id)),
   );
-  const dependants = refused.filter((item) => !refusedAnyway.has(item.id));
+
+  // The failed item may have stopped applying already, and its dependants along with it.
+  const rows = workspaceOf(tx);
+  const neverCreated = new Set<string>();
+  const dependants: OutboxItem[] = [];
+  for (const item of [failed, ...refused.filter(({ state }) => state !== 'sent')]) {
+    if (item !== failed) {
+      const needsThem = idsIn(item.action).some((named) => neverCreated.has(named));
+      if (refusedAnyway.has(item.id) && !needsThem) continue;
+      dependants.push(item);
+    }
+    for (const rowId of item.rowIds) if (!(await rows.row(rowId))) neverCreated.add(rowId);
+  }
   tx.run(query.deleteFrom('outbox').where('id', 'in', listOf(dependants.map((item) => item.id))));
   return dependants;
 }

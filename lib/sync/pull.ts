@@ -6,7 +6,8 @@ import { readLocals, writeLocals } from '../db/locals';
 import { listOf, query } from '../db/schema';
 import { purgeDeletedWords, writeRows } from '../db/write-rows';
 import type { Device } from '../device';
-import { rebase } from './replay';
+import { requeue } from './outbox';
+import { readOutbox, rebase, wholeOutbox } from './replay';
 import { offerLostRows } from './restored-server';
 
 /** A reply spends a while on the way, so a smaller difference between clocks means nothing. */
@@ -18,13 +19,23 @@ export const clockOffsetOf = (serverTime: number, deviceTime: number, known = 0)
 const erasesClient = (rows: SyncedRow[]) =>
   rows.some(({ kind, data }) => kind === 'client' && !data);
 
+/** Failed items would keep an erased client's words. Sent again, they are ignored and leave. */
+async function releaseItemsOn(tx: Transaction, rows: SyncedRow[]) {
+  const deleted = new Set(rows.flatMap(({ id, data }) => (data ? [] : [id])));
+  for (const item of await readOutbox(tx, wholeOutbox.where('state', '=', 'failed'))) {
+    if (item.rowIds.some((id) => deleted.has(id))) requeue(tx, item.id);
+  }
+}
+
 async function takeIn(tx: Transaction, rows: SyncedRow[], receipts: string[] = []) {
   if (!rows.length && !receipts.length) return;
   await rebase(tx, async () => {
     await writeRows(tx, rows);
     tx.run(query.deleteFrom('outbox').where('id', 'in', listOf(receipts)));
   });
-  if (erasesClient(rows)) purgeDeletedWords(tx);
+  if (!erasesClient(rows)) return;
+  purgeDeletedWords(tx);
+  await releaseItemsOn(tx, rows);
 }
 
 /** Fetches every page of changes and applies them in one transaction, so no half of an action shows. */
@@ -44,7 +55,7 @@ export async function pull(
   const clockOffset = clockOffsetOf(last.serverTime, device.clock(), known.clockOffset);
 
   if (lostAfter !== undefined) {
-    if (since && pages.length === 1) await offerLostRows(device, { since, cursor, lostAfter });
+    if (since && pages.length === 1) await offerLostRows(device, since, cursor);
     return pull(device);
   }
   if (cursor === since && clockOffset === known.clockOffset && sameJson(user, known.user)) return;

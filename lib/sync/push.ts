@@ -1,4 +1,4 @@
-import { isWithinAccess } from '@/domain/actions';
+import { isWithinAccess, noLaterThan, type Action } from '@/domain/actions';
 import type { ApiError } from '@/domain/api/errors';
 import { parseCursor } from '@/domain/api/sync';
 import { idsIn } from '@/domain/ids';
@@ -13,22 +13,48 @@ import { afterFailure, mayPass, onlyDelays, waitOf } from './retries';
 
 const BATCH_CHARACTERS = 256 * 1024;
 
-/** An item that can't go now holds back only those that touch its rows or name them. */
-export function sendable(outbox: OutboxItem[], accessUntil: number, now: number) {
+/** These reach every meeting of a client, the ones booked later included. */
+const sweepsCalendar = (action: Action) =>
+  action.type === 'client.erase' ||
+  action.type === 'price.change' ||
+  (action.type === 'client.update' && action.endMeetings !== undefined);
+
+/** Clients and categories that the server has: naming one needs none of the changes to it. */
+async function ownersOnServer(reader: Reader, outbox: OutboxItem[]) {
+  const owners = await reader.all(
+    query
+      .selectFrom('records')
+      .select('id')
+      .where('id', 'in', listOf(outbox.flatMap(({ rowIds }) => rowIds)))
+      .where('kind', 'in', ['client', 'category'])
+      .where('revision', '>', 0),
+  );
+  return new Set(owners.map(({ id }) => id));
+}
+
+/** An item that can't go now holds back only those that touch its rows or need them. */
+async function sendable(
+  reader: Reader,
+  outbox: OutboxItem[],
+  isDue: (item: OutboxItem) => boolean,
+) {
+  const unsent = outbox.filter(({ state }) => state !== 'sent');
+  if (unsent.every(isDue)) return unsent;
+  const owners = await ownersOnServer(reader, unsent);
   const heldRows = new Set<string>();
-  return outbox.filter((item) => {
-    if (item.state === 'sent') return false;
+  const neededRows = new Set<string>();
+  return unsent.filter((item) => {
     // Erasing waits for nothing: whatever follows it for that client is ignored.
     const heldBack =
       item.action.type !== 'client.erase' &&
-      [...item.rowIds, ...idsIn(item.action)].some((id) => heldRows.has(id));
-    const ready =
-      !heldBack &&
-      item.state !== 'failed' &&
-      !waitOf(item, now) &&
-      isWithinAccess(item, accessUntil);
-    if (!ready) for (const id of item.rowIds) heldRows.add(id);
-    return ready;
+      (item.rowIds.some((id) => heldRows.has(id)) ||
+        idsIn(item.action).some((id) => neededRows.has(id)));
+    if (!heldBack && isDue(item)) return true;
+    for (const id of item.rowIds) {
+      heldRows.add(id);
+      if (!owners.has(id) || sweepsCalendar(item.action)) neededRows.add(id);
+    }
+    return false;
   });
 }
 
@@ -46,17 +72,24 @@ function batchOf(items: OutboxItem[]) {
 
 async function plan(reader: Reader, now: number) {
   const outbox = await readOutbox(reader);
-  const { cursor, user, requestNumber } = await readLocals(
+  const { cursor, user, requestNumber, clockOffset } = await readLocals(
     reader,
     'cursor',
     'user',
     'requestNumber',
+    'clockOffset',
   );
+  // The server reads a date in the future as now, so a clock that ran ahead strands nothing.
+  const isDue = (item: OutboxItem) =>
+    item.state !== 'failed' &&
+    !waitOf(item, now) &&
+    isWithinAccess(noLaterThan(item, now + clockOffset), user?.accessUntil ?? 0);
+
   const waits = outbox
     .filter(({ state }) => state === 'pending')
     .map((item) => waitOf(item, now) || Infinity);
   return {
-    batch: cursor && user ? batchOf(sendable(outbox, user.accessUntil, now)) : [],
+    batch: cursor ? batchOf(await sendable(reader, outbox, isDue)) : [],
     epoch: cursor ? parseCursor(cursor).epoch : 0,
     request: requestNumber + 1,
     wait: Math.min(...waits),

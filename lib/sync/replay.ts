@@ -1,4 +1,4 @@
-import { applyItem, Refusal, type Change, type Item, type Workspace } from '@/domain/actions';
+import { applyItem, type Change, type Item, type Workspace } from '@/domain/actions';
 import { byId, unique } from '@/domain/collections';
 import type { Reader, Transaction } from '../db/database';
 import { parseRow, workspaceOf } from '../db/records';
@@ -37,10 +37,8 @@ export async function writeLocalChanges(tx: Transaction, changes: Change[]) {
   );
 }
 
-const tryItem = (rows: Workspace, item: Item) =>
-  applyItem(rows, itemOf(item)).catch((error: unknown) =>
-    error instanceof Refusal ? null : Promise.reject(error),
-  );
+/** One item that throws must not stop every pull. A fault of the store still fails the commit. */
+const tryItem = (rows: Workspace, item: Item) => applyItem(rows, itemOf(item)).catch(() => null);
 
 /**
  * Takes the Outbox off the server's rows, lets `change` alter either, and replays what is left.

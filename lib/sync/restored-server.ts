@@ -16,15 +16,14 @@ const serverRows = query
 const serverData = sql<string | null>`iif(shadows.id is null, records.data, shadows.data)`;
 
 /** Gives a restored server what it lost, then steps into its new epoch. Nothing is deleted here. */
-export async function offerLostRows(
-  { db, api }: Device,
-  { since, cursor, lostAfter }: { since: string; cursor: string; lostAfter: number },
-) {
+export async function offerLostRows({ db, api }: Device, since: string, cursor: string) {
+  // Rows that were offered after an earlier restore, and not pulled back yet, lie above it too.
+  const kept = parseCursor(cursor).revision;
   const lost = await db.read((reader) =>
     reader.all(
       serverRows
         .select(sql<number>`coalesce(length(${serverData}), 0)`.as('size'))
-        .where('revision', '>', lostAfter),
+        .where('revision', '>', kept),
     ),
   );
   lost.sort((a, b) => kinds.indexOf(a.kind) - kinds.indexOf(b.kind));
@@ -50,6 +49,8 @@ export async function offerLostRows(
     tx.run(query.updateTable('outbox').set({ state: 'pending' }).where('state', '=', 'sent'));
     writeLocals(tx, {
       cursor,
+      // A first sync passes over a row that has moved on, and the restore may have moved it back.
+      backfill: { upTo: kept, done: 0, left: null },
       receipts: stored.receipts.map((receipt) => ({ ...receipt, delivered: false })),
     });
   });

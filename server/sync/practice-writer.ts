@@ -1,4 +1,6 @@
 import { Workspace, type Change } from '@/domain/actions';
+import { eraseClient } from '@/domain/actions/clients';
+import type { Kind } from '@/domain/records';
 import type { Account } from '../accounts/account';
 import type { Core } from '../context';
 import type { ItemReceipt, PracticeTransaction, StoredRow } from './practice-store';
@@ -64,4 +66,29 @@ export const changePractice = (
     const changes = await writer.rows.step(() => change(writer.rows));
     writer.add(changes);
     return changes.length > 0;
+  });
+
+export const repairPractice = (
+  core: Pick<Core, 'practices'>,
+  account: Account,
+  change: (rows: Workspace) => Promise<void>,
+) =>
+  writePractice(core, account, async (writer) =>
+    writer.addAsOld(await writer.rows.step(() => change(writer.rows))),
+  );
+
+/** Repeats, on a restored practice, an erasure that its backup may not have known. */
+export const eraseAgain = (
+  core: Pick<Core, 'practices'>,
+  account: Account,
+  erased: { kind: Kind; id: string }[],
+  now: number,
+) =>
+  repairPractice(core, account, async (rows) => {
+    await rows.preload(erased.map(({ id }) => id));
+    for (const { kind, id } of erased) {
+      if (kind === 'client') await eraseClient(rows, id, now);
+      // A first meeting can be a series on one side of a restore and a single one on the other.
+      else await rows.remove((await rows.row(id))?.kind ?? kind, id);
+    }
   });

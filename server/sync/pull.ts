@@ -2,10 +2,13 @@ import { formatCursor, parseCursor, type PullReply } from '@/domain/api/sync';
 import { epochOf, userOf, type Account, type Session } from '../accounts/account';
 import type { Core } from '../context';
 
-/** The last revision that survived every restore since a device's epoch. */
+/**
+ * The last revision that survived every restore since a device's epoch. If the backup never knew
+ * that epoch, there is no telling what the two still share.
+ */
 function lostAfter({ epochs }: Account, deviceEpoch: number) {
-  const restores = epochs.filter(({ epoch }) => epoch > deviceEpoch);
-  return restores.length ? Math.min(...restores.map(({ kept }) => kept)) : 0;
+  if (!epochs.some(({ epoch }) => epoch === deviceEpoch)) return 0;
+  return Math.min(...epochs.filter(({ epoch }) => epoch > deviceEpoch).map(({ kept }) => kept));
 }
 
 export const isCurrent = (account: Account, cursor: string | undefined) =>

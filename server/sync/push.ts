@@ -2,6 +2,7 @@ import {
   applyItem,
   isWithinAccess,
   itemSchema,
+  noLaterThan,
   preloadFor,
   Refusal,
   type Item,
@@ -27,10 +28,9 @@ async function accept(writer: PracticeWriter, item: Item) {
 
 export function push(core: Core, { account, deviceId }: Session, request: PushRequest) {
   const now = core.now();
-  // A device whose clock runs ahead must not win every later conflict.
   const items = request.items.map((sent) => {
     const item = itemSchema.safeParse(sent).data;
-    return item && { ...item, at: Math.min(item.at, now) };
+    return item && noLaterThan(item, now);
   });
 
   return writePractice(core, account, async (writer): Promise<PushReply> => {
