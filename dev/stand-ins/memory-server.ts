@@ -8,13 +8,19 @@ import { createMemoryStorage } from './memory-storage';
 
 type Fault = 'offline' | 500 | 409 | null;
 
+type Parts = Pick<Core, 'sendMail'> & {
+  now?: Core['now'];
+  storage?: Pick<Core, 'accounts' | 'practices' | 'watch'>;
+};
+
 /** The product's own sign-in and sync routes over memory, with a switch that makes them fail. */
-export async function startMemoryServer({
+export function createMemoryServer({
   sendMail,
   now = Date.now,
-}: Pick<Core, 'sendMail'> & Partial<Pick<Core, 'now'>>) {
+  storage = createMemoryStorage(),
+}: Parts) {
   const core: Core = {
-    ...createMemoryStorage(),
+    ...storage,
     settings: { TRIAL_DAYS: 14, CODES_PER_IP_HOUR: 1000 },
     digest: (text) => hash('sha256', text),
     sendMail,
@@ -35,9 +41,10 @@ export async function startMemoryServer({
     syncRoutes(api, core);
   });
 
-  return {
-    url: await app.listen({ host: '127.0.0.1', port: 0 }),
-    setFault: (next: Fault) => void (fault = next),
-    stop: () => app.close(),
-  };
+  return { app, setFault: (next: Fault) => void (fault = next), stop: () => app.close() };
+}
+
+export async function startMemoryServer(parts: Parts) {
+  const { app, ...controls } = createMemoryServer(parts);
+  return { url: await app.listen({ host: '127.0.0.1', port: 0 }), ...controls };
 }

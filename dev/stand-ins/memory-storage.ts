@@ -1,8 +1,16 @@
 import { MemoryRows } from '@/domain/actions/memory-rows';
 import type { Device } from '@/domain/api/account';
-import { journalKinds } from '@/domain/records';
-import type { Account, AccountStore, SignIn, StoredCode } from '@/server/accounts/account';
+import { journalKinds, type Kind } from '@/domain/records';
+import {
+  epochOf,
+  firstRevisionOf,
+  type Account,
+  type AccountStore,
+  type SignIn,
+  type StoredCode,
+} from '@/server/accounts/account';
 import type { ItemReceipt, PracticeStore, StoredRow } from '@/server/sync/practice-store';
+import { eraseAgain } from '@/server/sync/practice-writer';
 import { createWatchers } from '@/server/sync/wakeups';
 
 type Practice = { account: Account; rows: Map<string, StoredRow>; receipts: ItemReceipt[] };
@@ -10,8 +18,9 @@ type StoredDevice = SignIn & Pick<Device, 'state' | 'lastSeenAt'> & { lastReques
 
 /** Accounts and practices in memory, behind the interfaces that PostgreSQL fills in the product. */
 export function createMemoryStorage({ pageRows = 500 } = {}) {
-  const practices = new Map<string, Practice>();
-  const devices = new Map<string, StoredDevice>();
+  let practices = new Map<string, Practice>();
+  let devices = new Map<string, StoredDevice>();
+  const erasures: { accountId: string; rows: { kind: Kind; id: string }[] }[] = [];
   const codes = new Map<string, StoredCode>();
   const hits = new Map<string, { count: number; resetAt: number }>();
   const watchers = createWatchers();
@@ -19,8 +28,9 @@ export function createMemoryStorage({ pageRows = 500 } = {}) {
 
   const findAccount = (matches: (account: Account) => boolean) =>
     structuredClone([...practices.values()].find(({ account }) => matches(account))?.account);
-  const rowsOf = ({ id }: Account) =>
+  const rowsOf = ({ id }: Account, wanted: (row: StoredRow) => boolean) =>
     [...practices.get(id)!.rows.values()]
+      .filter(wanted)
       .map(({ writtenAt: _, ...row }) => row)
       .sort((a, b) => a.revision - b.revision);
 
@@ -99,7 +109,7 @@ export function createMemoryStorage({ pageRows = 500 } = {}) {
           writtenAt: async (ids) =>
             new Map(ids.map((rowId) => [rowId, rows.get(rowId)?.writtenAt ?? 0])),
           withFiles: async () => [],
-          noteErasure: async () => {},
+          noteErasure: async (erased) => void erasures.push({ accountId: id, rows: erased }),
           async save(written, newReceipts, revision) {
             onCommit.push(() => {
               for (const row of written) rows.set(row.id, row);
@@ -118,7 +128,8 @@ export function createMemoryStorage({ pageRows = 500 } = {}) {
 
     async changes(account, { since, deviceId, skipJournal }) {
       const practice = practices.get(account.id)!;
-      const all = rowsOf(account).filter(
+      const all = rowsOf(
+        account,
         (row) => row.revision > since && !(skipJournal && journalKinds.includes(row.kind)),
       );
       const rows = all.slice(0, pageRows);
@@ -131,12 +142,35 @@ export function createMemoryStorage({ pageRows = 500 } = {}) {
     },
 
     async journal(account, upTo) {
-      const all = rowsOf(account)
-        .filter((row) => row.revision <= upTo && journalKinds.includes(row.kind))
-        .reverse();
+      const all = rowsOf(
+        account,
+        (row) => row.revision <= upTo && journalKinds.includes(row.kind),
+      ).reverse();
       return { rows: all.slice(0, pageRows), left: Math.max(0, all.length - pageRows) };
     },
   };
 
-  return { accounts, practices: store, watch: watchers.watch };
+  const backUp = () => structuredClone({ practices, devices });
+
+  async function restore(backup: ReturnType<typeof backUp>, now: number) {
+    ({ practices, devices } = structuredClone(backup));
+    for (const device of devices.values()) device.state = 'signed_out';
+    for (const { account } of practices.values()) {
+      const epoch = Math.max(now, epochOf(account) + 1);
+      account.epochs.push({ epoch, kept: account.revision });
+      account.revision = firstRevisionOf(epoch);
+      for (const { accountId, rows } of erasures) {
+        if (accountId === account.id) await eraseAgain({ practices: store }, account, rows, now);
+      }
+    }
+  }
+
+  return {
+    accounts,
+    practices: store,
+    watch: watchers.watch,
+    backUp,
+    restore,
+    practiceOf: (accountId: string) => practices.get(accountId)!,
+  };
 }

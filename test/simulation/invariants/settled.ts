@@ -1,0 +1,95 @@
+import { deepStrictEqual, ok } from 'node:assert';
+import { PAGE_ID, SETTINGS_ID } from '@/domain/ids';
+import { statements } from '@/lib/db/driver';
+import { assertSameRows, isDeleted, live } from '../rows';
+import { wordsIn } from '../words';
+
+const DERIVED = statements(`
+  select label || ' ' || labels.at || ' ' || coalesce(id, '?') as fact from labels left join records using (seq)
+  union all select name || ' ' || value from counters where name <> 'rows' and value <> 0
+  union all select 'found ' || coalesce(id, '?') from search left join records on seq = search.rowid
+    where search match 'word* OR own* OR other*'
+  order by fact`);
+
+export async function everyoneAgrees({ rows, phones }) {
+  const derived = await phones.at(-1).disk.run(DERIVED);
+  for (const { name, view, disk } of phones) {
+    ok(!view.outbox.length, `The Outbox of ${name} is stuck at ${JSON.stringify(view.outbox[0])}`);
+    assertSameRows(view.shown, rows);
+    deepStrictEqual(await disk.run(DERIVED), derived);
+  }
+}
+
+function wasErased({ rows, history }, word, owner) {
+  if (owner.clientId) return isDeleted(rows, owner.clientId);
+  // An entry with no client of its own goes with the people of a meeting that it was linked to.
+  const states = [...history.values()];
+  const holders = states
+    .flatMap((state) => live(state, 'entry'))
+    .filter(({ body }) => body.includes(word));
+  const meetings = [owner.meeting?.id, ...holders.map(({ meetingId }) => meetingId)].flatMap((id) =>
+    states.map((state) => state.get(id)?.data),
+  );
+  return [owner.meeting?.seen?.plan, ...meetings].some(
+    (plan) =>
+      plan === null ||
+      (plan?.clientIds?.length && plan.clientIds.every((id) => isDeleted(rows, id))),
+  );
+}
+
+export function savedTextSurvives({ world: { words }, account, rows }) {
+  const kept = new Set(live(rows, 'entry').flatMap(({ body }) => wordsIn(body)));
+  for (const [word, saved] of words.saved) {
+    if (saved.account !== account) ok(!kept.has(word), `${word} is in another account`);
+    else
+      ok(
+        kept.has(word) || words.released.has(word) || wasErased(account, word, saved.owner),
+        `${word} is lost`,
+      );
+  }
+}
+
+function oneWriterMakesNoCopy({ world, rows }) {
+  if (world.restores) return;
+  const discarded = [...world.items.values()].filter((item) => item.discarded);
+  for (const { copyOf, id } of live(rows, 'entry')) {
+    if (!rows.get(copyOf)?.data || world.writers.get(copyOf)?.size > 1) continue;
+    // The first text of a copy was put there by a conflict, which is a writer of its own.
+    const beganAsCopy = [...world.writers.get(copyOf)].some((editor) => editor.openedCopy);
+    ok(
+      beganAsCopy || discarded.some(({ action }) => action.id === copyOf),
+      `One writer made the copy ${id} of ${copyOf}`,
+    );
+  }
+}
+
+const patchedRow = {
+  'client.update': ({ id }) => id,
+  'expense.update': ({ id }) => id,
+  'category.update': ({ id }) => id,
+  'settings.update': () => SETTINGS_ID,
+  'page.update': () => PAGE_ID,
+  // Other actions, too, set the rest of a meeting's fields and all of an occurrence's.
+  'meeting.update': ({ target, patch }) =>
+    !target.seen && (patch.start || patch.durationMin) && target.id,
+};
+
+function eachFieldKeepsItsLastArrival({ world, account, rows }) {
+  const expected = new Map();
+  for (const { action, firstAppliedAfterRestores, changedNothing } of account.applied) {
+    const id = patchedRow[action.type]?.(action);
+    if (!id) continue;
+    const mayBeOfferedOver =
+      world.restores && (firstAppliedAfterRestores < world.restores || changedNothing);
+    expected.set(id, mayBeOfferedOver ? {} : { ...expected.get(id), ...action.patch });
+  }
+  for (const [id, fields] of expected) {
+    const { data } = rows.get(id);
+    if (data) deepStrictEqual(data, { ...data, ...fields });
+  }
+}
+
+export function onlyRealConflictsCostAnything(state) {
+  oneWriterMakesNoCopy(state);
+  eachFieldKeepsItsLastArrival(state);
+}
