@@ -1,4 +1,5 @@
-import { fold, WORD, type Term } from './words';
+import { fold, plainText } from './letters';
+import { SHORTEST_INFLECTED, WORD, type Term } from './words';
 
 export type Snippet = { text: string; marked: boolean }[];
 
@@ -15,11 +16,15 @@ const isMatch = (terms: readonly Term[], word: string) =>
       (word.includes('-') && word.split('-').some((part) => standsFor(term, part))),
   );
 
+/** «в» of «тревога в школе» begins words all over a note, and would draw the passage to them. */
+const isTelling = ({ prefixes }: Term) =>
+  prefixes.some((prefix) => prefix.length >= SHORTEST_INFLECTED);
+
 /** A short passage around the first match, cut at spaces, with each match marked. */
-export function snippetOf(source: string, terms: readonly Term[]): Snippet {
-  // Lowering İ gives two characters, which would shift every later position.
-  const text = source.normalize();
-  const folded = fold(text.replaceAll('İ', 'I'));
+export function snippetOf(source: string, typed: readonly Term[]): Snippet {
+  const terms = typed.some(isTelling) ? typed.filter(isTelling) : typed;
+  const text = plainText(source);
+  const folded = fold(source);
   const matches: { start: number; end: number }[] = [];
   for (const { 0: word, index } of folded.matchAll(WORD)) {
     if (matches[0] && index > matches[0].start + LENGTH - LEAD) break;
