@@ -1,26 +1,38 @@
 import { sumOf } from '../collections';
+import { plainText } from '../search/letters';
 
-const CURRENCY = /^(₽|rub)|(₽|р|руб|рубль|рубля|рублей|rub|%)\.?$/g;
-const PLAIN = /^(\d+)(?:[.,](\d{0,2}))?$/;
-const GROUPED = /^(\d{1,3}(?:,\d{3})+)(?:\.(\d{1,2}))?$|^(\d{1,3}(?:\.\d{3})+)(?:,(\d{1,2}))?$/;
+const CURRENCY = /^(₽|rub)|(₽|р|p|руб|рубль|рубля|рублей|rub)\.?$/g;
+const THOUSANDS = /^(\d+)(?:[.,](\d{1,3}))? ?(?:к|k|т|тыс|тысяч[аи]?)\.?$/;
+const NUMBERS = [
+  /^(\d+)(?:[.,] ?(\d{0,2}))?$/,
+  /^(\d{1,3}(?:[ '’]\d{3})+)(?:[.,] ?(\d{0,2}))?$/,
+  /^(\d{1,3}(?:,\d{3})+)(?:\.(\d{1,2}))?$/,
+  /^(\d{1,3}(?:\.\d{3})+)(?:,(\d{1,2}))?$/,
+];
 const THOUSANDS_OR_FRACTION = /^\d{1,3}[.,]\d{3}$/;
 
 type Parsed = { hundredths: number } | { problem: 'amount' | 'amountNegative' | 'amountAmbiguous' };
 
-/** Reads `3000`, `3 000`, `3000,50` or `3 000 ₽` as whole kopecks. */
-export function parseAmount(typed: string): Parsed {
-  const text = typed
-    .toLowerCase()
-    .replace(/[\s'’]/g, '')
-    .replace(CURRENCY, '');
-  if (/^[-−–—]\d/.test(text)) return { problem: 'amountNegative' };
+const withoutUnit = (typed: string, unit: RegExp) =>
+  plainText(typed).toLowerCase().replace(/\s+/g, ' ').trim().replace(unit, '').trim();
+
+function parseNumber(text: string): Parsed {
+  if (/^[-−–—] ?\d/.test(text)) return { problem: 'amountNegative' };
   if (THOUSANDS_OR_FRACTION.test(text)) return { problem: 'amountAmbiguous' };
-  const match = PLAIN.exec(text) ?? GROUPED.exec(text);
-  if (!match) return { problem: 'amount' };
-  const whole = (match[1] ?? match[3]!).replace(/\D/g, '');
-  const fraction = (match[2] ?? match[4] ?? '').padEnd(2, '0');
-  return { hundredths: Number(whole + fraction) };
+  const [, whole, fraction = ''] = NUMBERS.find((shape) => shape.test(text))?.exec(text) ?? [];
+  if (!whole) return { problem: 'amount' };
+  return { hundredths: Number(whole.replace(/\D/g, '') + fraction.padEnd(2, '0')) };
 }
+
+/** Reads `3000`, `3 000`, `3000,50`, `3 000 ₽` or `3,5 тыс.` as whole kopecks. */
+export function parseAmount(typed: string): Parsed {
+  const text = withoutUnit(typed, CURRENCY);
+  const [, thousands, rest = ''] = THOUSANDS.exec(text) ?? [];
+  return parseNumber(thousands ? thousands + rest.padEnd(3, '0') : text);
+}
+
+/** Reads `4`, `4%` or `6,5 %` as hundredths of a percent. */
+export const parsePercent = (typed: string) => parseNumber(withoutUnit(typed, /%$/));
 
 /** Parts in proportion to `weights` that add up to `total` exactly; odd kopecks go to the first. */
 export function splitAmount(total: number, weights: readonly number[]): number[] {

@@ -1,30 +1,41 @@
 import { limits } from '../limits';
 import type { Client, ClientFields } from '../records';
-import { email as emailField } from '../records/fields';
+import { email as emailField, phone as phoneField } from '../records/fields';
+import { plainText } from '../search/letters';
 import { normalizePhone, samePhone } from './phones';
 
 export type Contacts = Pick<ClientFields, 'phones' | 'email' | 'messenger'>;
 
-const EMAIL = /[^\s@,;:<>()/]+@[^\s@,;:<>()/]+\.[^\s@,;:<>()/.]+/;
-const GAP = '[\\s().‐-―−-]{0,2}';
+const IN_ADDRESS = '[^\\s@,;:<>()/«»"“”!?]';
+const EMAIL = new RegExp(`${IN_ADDRESS}+@${IN_ADDRESS}+\\.[a-zа-яё\\d-]+`, 'i');
+const GAP = '[\\s().‐-―−-]{0,3}';
 // A Russian number has a known length, which tells two of them apart when only a space divides them.
-const PHONE = new RegExp(
-  `(^|[\\s,;:(.]|\\s/)((?:\\+?7|8)(?:${GAP}\\d){10}|\\+?\\(?\\d(?:${GAP}\\d){6,14})(?![\\w@])`,
-  'g',
+const PHONE = `(?:(?:\\+ ?)?7|8)(?:${GAP}\\d){10}|(?:\\+ ?)?(?:\\((?=\\d{1,5}\\)))?\\d(?:${GAP}\\d){6,14}`;
+const LINK_OR_HANDLE = '[a-z]+\\.[a-z]+/[^\\s,;]*|@[\\w.]+';
+const DATE_OR_HOURS = '\\d\\d?\\.\\d\\d(?:\\.\\d{4}| ?[-–—] ?\\d\\d?\\.\\d\\d)\\b';
+// Whatever else has digits in it is matched too, so that no number is found in the middle of it.
+const PHONE_OR_OTHER = new RegExp(
+  `${LINK_OR_HANDLE}|${DATE_OR_HOURS}|(${PHONE})(?![\\w@])|\\w+`,
+  'gi',
 );
-const FILLER = /^(тел|телефон|почта|или|и|tel|phone|e-?mail|or|and)?$/i;
+const FILLER = /^(мой|моя|номер|т|тел|телефон|моб|сот|эл|почта|или|и|tel|phone|e|e?mail|or|and)?$/i;
 
 /** Sorts what an inquirer typed as a contact into phones, an e-mail and a messenger. */
-export function contactsIn(contact: string): Contacts {
+export function contactsIn(typed: string): Contacts {
+  const contact = plainText(typed);
   const email = emailField.safeParse(EMAIL.exec(contact)?.[0]).data ?? null;
   const phones: string[] = [];
-  const rest = (email ? contact.replace(EMAIL, ' ') : contact).replace(PHONE, (whole, _, phone) => {
-    if (phones.length === limits.phones) return whole;
-    phones.push(phone);
-    return ' ';
-  });
-  const nothingElse = rest.split(/[\s,;:./()<>]+/).every((word) => FILLER.test(word));
-  const messenger = rest.replace(/\s+/g, ' ').replace(/^[\s,;:]+|[\s,;:]+$/g, '');
+  const rest = (email ? contact.replace(EMAIL, ' ') : contact).replace(
+    PHONE_OR_OTHER,
+    (whole, digits?: string) => {
+      const phone = phoneField.safeParse(digits).data;
+      if (!phone || phones.length === limits.phones) return whole;
+      phones.push(phone);
+      return ' ';
+    },
+  );
+  const nothingElse = rest.split(/[\s,;:./()<>«»"“”!–—-]+/).every((word) => FILLER.test(word));
+  const messenger = rest.replace(/\s+/g, ' ').replace(/^[\s,;:–—-]+|[\s,;:–—-]+$/g, '');
   return { phones, email, messenger: nothingElse ? null : messenger };
 }
 
@@ -37,8 +48,15 @@ export function clientWithContact(clients: readonly Client[], contact: string) {
   );
 }
 
+const TELEGRAM = '(?:telegram|tg|телеграмм?|телега|тг)';
+// A bare handle is taken for Telegram's; one beside another network's name is not.
+const TELEGRAM_HANDLE = new RegExp(
+  `^(?:${TELEGRAM}[\\s:–—-]+@?|${TELEGRAM}?@)(\\w{4,32})(?:[\\s,(–—-]+${TELEGRAM}\\)?)?$`,
+  'i',
+);
+
 function messengerUrl(messenger: string) {
-  const handle = /^(?:(?:telegram|tg|телеграмм?|тг)[\s:]*)?@(\w{4,32})$/i.exec(messenger)?.[1];
+  const handle = TELEGRAM_HANDLE.exec(messenger)?.[1];
   if (handle) return `https://t.me/${handle}`;
   const profile =
     /(?:^|\s)(?:https?:\/\/)?((?:t\.me|wa\.me|vk\.com|vk\.ru|max\.ru)\/[\w./+-]+)/i.exec(messenger);

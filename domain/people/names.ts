@@ -1,5 +1,5 @@
 import type { Client } from '../records';
-import { fold } from '../search/words';
+import { fold, plainText } from '../search/letters';
 import { phoneMatches } from './phones';
 
 export type Named = { name: string; alias?: string | null };
@@ -8,7 +8,8 @@ const russianOrder = new Intl.Collator('ru');
 export const byName = (a: Named, b: Named) => russianOrder.compare(a.name, b.name);
 
 export const initialsOf = (name: string) =>
-  name
+  plainText(name)
+    .replace(/["«»“”„()]/g, '')
     .trim()
     .split(/\s+/)
     .slice(0, 2)

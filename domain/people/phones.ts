@@ -1,3 +1,8 @@
+import { plainText } from '../search/letters';
+
+/** What is dialled in place of "+". */
+const INTERNATIONAL_LINE = /^(810|00)(?=\d{10})/;
+
 const digitsOf = (text: string) => text.replace(/\D/g, '');
 const hasCountryCode = (text: string) => /^\D*\+/.test(text);
 const withoutExtension = (phone: string) => phone.replace(/(\d)[\s,(]*(доб|ext|#).*$/i, '$1');
@@ -6,13 +11,15 @@ const withoutExtension = (phone: string) => phone.replace(/(\d)[\s,(]*(доб|ex
 export function normalizePhone(phone: string) {
   const digits = digitsOf(withoutExtension(phone));
   if (hasCountryCode(phone)) return digits;
-  return digits.length === 10 ? `7${digits}` : digits.replace(/^8(?=\d{10}$)/, '7');
+  if (digits.length === 10) return `7${digits}`;
+  return digits.replace(/^8(?=\d{10}$)/, '7').replace(INTERNATIONAL_LINE, '');
 }
 
 export const samePhone = (a: string, b: string) =>
   normalizePhone(a).slice(-10) === normalizePhone(b).slice(-10);
 
-export const looksLikePhone = (text: string) => /^[\d\s()+.‐-―−-]+$/.test(text) && /\d/.test(text);
+export const looksLikePhone = (text: string) =>
+  /^[\d\s()+.‐-―−-]+$/.test(plainText(text)) && /\d/.test(text);
 
 /** A whole number matches by its last ten digits, and a part of one anywhere. */
 export function phoneMatches(phone: string, query: string) {
