@@ -1,12 +1,12 @@
 import { firstPlaceFrom } from '../calendar/occurrences';
 import { rewriteFrom, rulesFrom } from '../calendar/series';
 import type { Meeting, Plan } from '../records';
-import { saveSeries } from './series';
+import { isSettled, saveSeries } from './series';
 import type { Workspace } from './workspace';
 
 /**
  * Rewrites, or with null ends, a client's series from a moment on. Returns the stored meetings
- * still to come, for the caller to change in its own way.
+ * still to come, with cancelled ones that may be restored, for the caller to change in its own way.
  */
 export async function rewriteFuture(
   rows: Workspace,
@@ -26,5 +26,5 @@ export async function rewriteFuture(
     await saveSeries(rows, rewritten);
   }
   const stored = await rows.linkedTo('meeting', clientId);
-  return stored.filter((meeting) => meeting.status === 'scheduled' && meeting.start >= from);
+  return stored.filter((meeting) => !isSettled(meeting) && meeting.start >= from);
 }

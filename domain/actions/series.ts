@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { billingOf, reconciled, sharesAddUp } from '../calendar/meetings';
-import { meetingAt, placeAt, placesFrom } from '../calendar/occurrences';
-import { moved, rewriteFrom, weekShiftOf, withRhythm } from '../calendar/series';
+import { exceptionsToMove, moved } from '../calendar/moving';
+import { meetingAt, placeAt } from '../calendar/occurrences';
+import { rewriteFrom, withRhythm } from '../calendar/series';
 import { unique } from '../collections';
 import { limits } from '../limits';
 import { hasDirectPayment, payableCharges } from '../money/charges';
@@ -32,7 +33,7 @@ export function editedSeries(series: Series, edit: SeriesEdit, at: number) {
     ...rule,
     plan: reconciled({ ...rule.plan, ...edit.patch }),
   }));
-  if (edit.move) next = moved(next, edit.fromSlot, edit.slot, edit.move);
+  if (edit.move) next = moved(next, { ...edit, move: edit.move }, at);
   return edit.interval || edit.end ? withRhythm(next, edit.fromSlot, edit, at) : next;
 }
 
@@ -55,36 +56,6 @@ export const isSettled = (meeting: Meeting) =>
   meeting.hidden ||
   (meeting.status === 'cancelled' && payableCharges(meeting).length > 0);
 
-/** Where occurrences go when the moved rule's own time would be wrong for them. */
-function exceptionsToMove(
-  before: Series,
-  after: Series,
-  edit: SeriesEdit,
-  stored: Map<number, Meeting>,
-  at: number,
-) {
-  const starts = new Map<number, number>();
-  if (!edit.move) return starts;
-
-  for (const place of placesFrom(before, at)) {
-    const wouldBePast = (placeAt(after, place.slot)?.start ?? at) < at;
-    if (wouldBePast) starts.set(place.slot, place.start);
-    else if (place.slot >= edit.slot) break;
-  }
-  starts.set(edit.slot, edit.move.to);
-
-  // A held meeting keeps its week, so the occurrence sliding into it takes the week it left free.
-  const weeks = weekShiftOf(before, edit.slot, edit.move);
-  const isHeld = (each: number) => each >= edit.slot && stored.get(each)?.status === 'held';
-  for (const held of weeks === 0 ? [] : [...stored.keys()].filter(isHeld)) {
-    let freed = held;
-    while (isHeld(freed + weeks)) freed += weeks;
-    const start = placeAt(after, freed)?.start;
-    if (start !== undefined && held - weeks >= edit.slot) starts.set(held - weeks, start);
-  }
-  return starts;
-}
-
 async function editSeries(rows: Workspace, edit: SeriesEdit, at: number) {
   if (!sharesAddUp(edit.patch)) throw new Refusal('shares_mismatch');
   const before = await rows.get('series', edit.id);
@@ -93,8 +64,10 @@ async function editSeries(rows: Workspace, edit: SeriesEdit, at: number) {
   if (!after.rules.length) throw new Refusal('ends_before_start');
   await saveSeries(rows, after);
 
-  const stored = await storedFrom(rows, edit.id, edit.end ? 0 : edit.fromSlot);
-  const exceptions = exceptionsToMove(before, after, edit, stored, at);
+  const stored = await storedFrom(rows, edit.id, 0);
+  const exceptions = edit.move
+    ? exceptionsToMove(before, after, { ...edit, move: edit.move }, [...stored.values()], at)
+    : new Map<number, number>();
   for (const each of unique([...stored.keys(), ...exceptions.keys()])) {
     const [was, now, saved] = [placeAt(before, each), placeAt(after, each), stored.get(each)];
     if (!was || !now) {

@@ -2,9 +2,7 @@ import { sumOf } from '../collections';
 import type { Plan, Repeat, Rule, Series, SeriesEnd } from '../records';
 import { daysBetween, mondayOf, weekdayOf } from '../time/days';
 import { wallTime } from '../time/zones';
-import { dayOfSlot, firstPlaceFrom, lastSlotOf, nextBeat, placeAt } from './occurrences';
-
-export type Move = { from: number; to: number };
+import { dayOfSlot, firstPlaceFrom, lastSlotOf, nextBeat } from './occurrences';
 
 const lengthOf = (rule: Rule) => (lastSlotOf(rule) - rule.firstSlot) / rule.interval + 1;
 
@@ -72,39 +70,15 @@ export function newSeries(
   );
 }
 
-/** By how many weeks a move carries the occurrence at `slot` away from its rule. */
-export function weekShiftOf(series: Series, slot: number, move: Move) {
-  const place = placeAt(series, slot);
-  const { day } = wallTime(move.to, series.timeZone);
-  if (!place || day === wallTime(move.from, series.timeZone).day) return 0;
-  return daysBetween(mondayOf(dayOfSlot(series, place.rule, slot)), mondayOf(day)) / 7;
-}
-
-/**
- * Repeats the move of one occurrence on the series from `fromSlot`. A jump to another week
- * carries along only the occurrences that follow it; earlier ones take its weekday and time.
- */
-export function moved(series: Series, fromSlot: number, slot: number, move: Move): Series {
-  const from = wallTime(move.from, series.timeZone);
-  const to = wallTime(move.to, series.timeZone);
-  const weeks = weekShiftOf(series, slot, move);
-  const retimed = rewriteFrom(series, fromSlot, (rule) => ({
-    ...rule,
-    minutes: to.minutes === from.minutes ? rule.minutes : to.minutes,
-    dayOffset:
-      to.day === from.day ? rule.dayOffset : Math.floor(rule.dayOffset / 7) * 7 + weekdayOf(to.day),
-  }));
-  if (weeks === 0) return retimed;
-  return rewriteFrom(retimed, slot, (rule) => ({ ...rule, dayOffset: rule.dayOffset + weeks * 7 }));
-}
-
 /** Puts consecutive rules on one beat that starts with the first of them. */
 function onBeat(rules: readonly Rule[], interval: number) {
   const beat = { firstSlot: rules[0]?.firstSlot ?? 0, interval };
   return rules.flatMap((rule, index) => {
     const open = { ...rule, interval, firstSlot: nextBeat(beat, rule.firstSlot), lastSlot: null };
     const next = rules[index + 1];
-    return next ? rulesBefore([open], next.firstSlot) : [open];
+    if (!next) return [open];
+    const weeksMovedBack = Math.max(0, Math.floor((rule.dayOffset - next.dayOffset) / 7));
+    return rulesBefore([open], next.firstSlot - weeksMovedBack);
   });
 }
 
