@@ -18,6 +18,10 @@ function isSpent(meeting: Meeting, payer: string) {
   return fee === undefined ? meeting.status === 'held' : fee > 0;
 }
 
+/** A place taken away and dealt again must leave its row as it was, key order included. */
+const inKeyOrder = (payments: Meeting['payments']) =>
+  Object.fromEntries(Object.entries(payments).sort(([a], [b]) => (a < b ? -1 : 1)));
+
 /**
  * Spent places stay where they are. The rest are dealt afresh to the client's earliest unpaid
  * meetings, which is how a cancellation gives its place back and no place is ever used twice.
@@ -28,6 +32,9 @@ async function dealPlaces(rows: Workspace, clientId: string) {
   packages.sort((a, b) => a.coversFrom - b.coversFrom || a.createdAt - b.createdAt);
   const series = await rows.linkedTo('series', clientId);
   const meetings = byId(await rows.linkedTo('meeting', clientId));
+  // An occurrence stored without this client is not among their meetings, yet its slot is taken.
+  const occurrences: Meeting[] = [];
+  for (const { id } of series) occurrences.push(...(await rows.linkedTo('meeting', id)));
   const save = (meeting: Meeting) => {
     meetings.set(meeting.id, meeting);
     rows.put('meeting', meeting);
@@ -49,20 +56,21 @@ async function dealPlaces(rows: Workspace, clientId: string) {
     const free = splitEvenly(bought.amount, bought.size)
       .map((amount, place) => ({ packageId: bought.id, place, amount }))
       .filter(({ place }) => !taken.has(place));
-    const stored = free.length ? [...meetings.values()] : [];
-    const unsaved = nextUnsaved(series, stored, {
-      from: bought.coversFrom,
-      count: free.length,
-      suits: (plan) => payerFor(bought, plan) !== undefined,
-    });
-    for (const meeting of [...stored, ...unsaved].sort(byStart)) {
+    const unsaved = () =>
+      nextUnsaved(series, [...occurrences, ...meetings.values()], {
+        from: bought.coversFrom,
+        count: free.length,
+        suits: (plan) => payerFor(bought, plan) !== undefined,
+      });
+    const candidates = free.length ? [...meetings.values(), ...unsaved()].sort(byStart) : [];
+    for (const meeting of candidates) {
       const payer = payerFor(bought, meeting);
       if (!payer || meeting.start < bought.coversFrom || meeting.status === 'cancelled') continue;
       if (payer in meeting.payments || payer in meeting.absences) continue;
       const place = free.shift();
       if (!place) break;
       if (isSpent(meeting, payer)) taken.add(place.place);
-      save({ ...meeting, payments: { ...meeting.payments, [payer]: place } });
+      save({ ...meeting, payments: inKeyOrder({ ...meeting.payments, [payer]: place }) });
     }
     rows.put('package', { ...bought, spent: taken.size });
   }
