@@ -1,5 +1,6 @@
 import { isUnmarked } from './calendar/meetings';
 import { groupBy, sumOf } from './collections';
+import { isFromPackage } from './money/charges';
 import type { Debt } from './money/totals';
 import type { Client, Meeting, Package } from './records';
 import { DAY } from './time/days';
@@ -35,7 +36,9 @@ export const wantsNote = (meeting: Meeting, now: number) =>
 function packagesRunningOut({ packages, recent }: Practice): LooseEnd[] {
   const inUse = new Set(
     recent.flatMap(({ payments }) =>
-      Object.values(payments).map((paid) => 'packageId' in paid && paid.packageId),
+      Object.values(payments)
+        .filter(isFromPackage)
+        .map(({ packageId }) => packageId),
     ),
   );
   return [

@@ -3,11 +3,11 @@ import { billingOf, newMeeting, reconciled, sharesAddUp } from '../calendar/meet
 import { newSeries } from '../calendar/series';
 import { filterValues, withoutKey } from '../collections';
 import { limits } from '../limits';
-import { hasDirectPayment, isDirect, isFromPackage, pricesOf } from '../money/charges';
+import { chargesOf, hasDirectPayment, isDirect, isFromPackage, pricesOf } from '../money/charges';
 import { booking, payer, plan, timeOff, WHOLE, type Booking, type Meeting } from '../records';
 import * as field from '../records/fields';
 import { daysBetween, type Day } from '../time/days';
-import { cancelled, freeOfCharge, withdraw } from './cancelling';
+import { cancelled, freeOfCharge, usesUpPlace, withdraw } from './cancelling';
 import { defineAction } from './define';
 import { allErased, meetingTarget as target, resolveMeeting, vetted } from './meeting-target';
 import { Refusal } from './refusal';
@@ -26,11 +26,18 @@ export async function book(rows: Workspace, id: string, draft: Booking, at: numb
 }
 
 export function withPayment(meeting: Meeting, who: string, paidOn: Day | null): Meeting {
-  const payers = pricesOf(meeting).map((price) => price.payer);
-  if (paidOn && who !== WHOLE && !payers.includes(who)) throw new Refusal('missing');
+  const prices = pricesOf(meeting);
+  if (paidOn && who !== WHOLE && !prices.some((price) => price.payer === who)) {
+    throw new Refusal('missing');
+  }
   const payments = { ...meeting.payments };
-  // "Paid in whole" still means something after another device has split the bill.
-  for (const key of who === WHOLE ? payers : [who]) {
+  // On a split bill, "paid in whole" is about those who still have something to pay.
+  const concerned = prices.filter(({ payer: key, price }) =>
+    who === WHOLE && meeting.shares
+      ? !paidOn || (!payments[key] && (meeting.absences[key] ?? price) > 0)
+      : key === who,
+  );
+  for (const { payer: key } of concerned) {
     const earlier = payments[key];
     if (paidOn)
       payments[key] = { paidOn, receiptIssued: isDirect(earlier) && earlier.receiptIssued };
@@ -52,6 +59,16 @@ export function withoutStrayMarks(meeting: Meeting): Meeting {
 
 const paidOtherFee = (meeting: Meeting) =>
   meeting.fee > 0 && meeting.fee !== meeting.amount && hasDirectPayment(meeting);
+
+/** A fee may be kept out of a payment, but no mark may make a payment larger than it was. */
+function withinPayments(before: Meeting, after: Meeting) {
+  const earlier = chargesOf(before);
+  const grows = chargesOf(after).some(
+    ({ payment, amount }, index) => isDirect(payment) && amount > earlier[index]!.amount,
+  );
+  if (grows) throw new Refusal('payment_in_the_way');
+  return after;
+}
 
 const reopened = { hidden: false, noShow: false, fee: 0 };
 
@@ -98,9 +115,10 @@ export const meetingActions = [
       const meeting = await resolveMeeting(rows, action.target);
       const share = meeting?.shares?.[clientId];
       if (!meeting || share === undefined) return;
+      const payment = meeting.payments[clientId];
       const freesPlace =
-        absenceFee !== null && absenceFee < share && isFromPackage(meeting.payments[clientId]);
-      rows.put('meeting', {
+        absenceFee !== null && isFromPackage(payment) && !usesUpPlace(absenceFee, share, payment);
+      const next = {
         ...meeting,
         absences:
           absenceFee === null
@@ -108,7 +126,8 @@ export const meetingActions = [
             : { ...meeting.absences, [clientId]: absenceFee },
         payments: freesPlace ? withoutKey(meeting.payments, clientId) : meeting.payments,
         updatedAt: at,
-      });
+      };
+      rows.put('meeting', withinPayments(meeting, next));
     },
   ),
 
@@ -120,7 +139,8 @@ export const meetingActions = [
       // The app offers no cancel on a held meeting, so this one was made without seeing it held.
       if (!meeting || meeting.status === 'held') return;
       const hidden = meeting.hidden && action.fee === 0;
-      rows.put('meeting', { ...cancelled(meeting, action), hidden, updatedAt: at });
+      const next = withinPayments(meeting, cancelled(meeting, action));
+      rows.put('meeting', { ...next, hidden, updatedAt: at });
     },
   ),
 

@@ -17,13 +17,17 @@ import { releaseMisfits } from './packages';
 import { Refusal } from './refusal';
 import type { Workspace } from './workspace';
 
-type PriceChange = { meetingType: MeetingType; amount: number; from: number };
+type PriceChange = { clientIds: string[]; meetingType: MeetingType; amount: number; from: number };
 
-/** Free meetings stay free, and other people's shares stay as they are. */
+/**
+ * Free meetings stay free, and other people's shares stay as they are. A couple's one bill is not
+ * the payer's own price, so it changes only when both are chosen.
+ */
 function repriced<T extends Plan>(plan: T, clientId: string, change: PriceChange): T {
   const current = pricesOf(plan).find((price) => price.clientId === clientId)?.price;
   const applies = plan.type === change.meetingType && plan.direction === 'income';
-  if (!applies || !current || current === change.amount) return plan;
+  const isTheirs = plan.shares || plan.clientIds.every((id) => change.clientIds.includes(id));
+  if (!applies || !isTheirs || !current || current === change.amount) return plan;
   const shares = plan.shares && { ...plan.shares, [clientId]: change.amount };
   return { ...plan, shares, amount: plan.amount - current + change.amount };
 }
@@ -38,8 +42,9 @@ async function changePrice(rows: Workspace, clientId: string, change: PriceChang
     repriced(plan, clientId, change),
   );
   for (const meeting of coming) {
+    // A package's place has its own amount, and the price under it counts once the place moves on.
     const prepaid = pricesOf(meeting).some(
-      (price) => price.clientId === clientId && price.payer in meeting.payments,
+      (price) => price.clientId === clientId && isDirect(meeting.payments[price.payer]),
     );
     const next = prepaid ? meeting : repriced(meeting, clientId, change);
     if (next !== meeting) rows.put('meeting', { ...next, updatedAt: at });

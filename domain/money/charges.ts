@@ -1,3 +1,4 @@
+import { filterValues } from '../collections';
 import {
   WHOLE,
   type DirectPayment,
@@ -38,17 +39,28 @@ export function pricesOf({ shares, clientIds, payerId, amount }: Plan) {
     : [{ payer: WHOLE, clientId: payerId ?? clientIds[0] ?? null, price: amount }];
 }
 
+/** Each payer's part of a cancellation fee, in proportion to their price. */
+export function feeParts(plan: Plan, fee: number): Record<string, number> {
+  const prices = pricesOf(plan);
+  const parts = splitAmount(
+    fee,
+    prices.map(({ price }) => price),
+  );
+  return Object.fromEntries(prices.map(({ payer }, index) => [payer, parts[index]!]));
+}
+
+/** The fee, often zero, of each payer who missed the meeting. */
+function feesOf(meeting: Meeting) {
+  if (meeting.status !== 'cancelled') return meeting.absences;
+  const paidAlready = filterValues(meeting.absences, (_, id) => isDirect(meeting.payments[id]));
+  return { ...feeParts(meeting, meeting.fee), ...paidAlready };
+}
+
 export function chargesOf(meeting: Meeting): Charge[] {
-  const prices = pricesOf(meeting);
-  const fees = meeting.fee
-    ? splitAmount(
-        meeting.fee,
-        prices.map(({ price }) => price),
-      )
-    : [];
-  return prices.map(({ payer, clientId, price }, index) => {
+  const fees = feesOf(meeting);
+  return pricesOf(meeting).map(({ payer, clientId, price }) => {
     const payment = meeting.payments[payer];
-    const fee = meeting.status === 'cancelled' ? (fees[index] ?? 0) : meeting.absences[payer];
+    const fee = fees[payer];
     const missed = fee !== undefined;
     // Money kept for a missed meeting is its fee.
     const due = missed ? fee || (payment ? price : 0) : price;

@@ -1,3 +1,4 @@
+import { byStart } from '../calendar/meetings';
 import { groupBy, sumOf } from '../collections';
 import { builtInCategoryId } from '../ids';
 import type { Expense, Meeting, Package } from '../records';
@@ -63,9 +64,11 @@ export function monthlyFlow({ meetings, expenses, timeZone }: Books, months: rea
 
 export type Debt = { clientId: string | null; amount: number; charges: Charge[] };
 
-/** Who owes what, the largest debt first. */
+/** Who owes what, the largest debt first, each with its oldest charge first. */
 export function debtsIn(meetings: readonly Meeting[]): Debt[] {
-  const unpaid = chargesIn(meetings, 'income').filter((charge) => charge.state === 'unpaid');
+  const unpaid = chargesIn([...meetings].sort(byStart), 'income').filter(
+    (charge) => charge.state === 'unpaid',
+  );
   return [...groupBy(unpaid, (charge) => charge.clientId)]
     .map(([clientId, charges]) => ({ clientId, amount: totalOf(charges), charges }))
     .sort((a, b) => b.amount - a.amount);
