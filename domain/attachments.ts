@@ -21,7 +21,8 @@ export function fileTypeOf(head: Uint8Array): { kind: 'image' | 'pdf'; mime: str
   const types = filetypemime(head.subarray(0, FILE_HEAD_BYTES));
   if (types.includes('application/pdf')) return { kind: 'pdf', mime: 'application/pdf' };
   const mime = types.find((type) => IMAGE_TYPES.includes(type));
-  if (!mime) throw new ApiError('file_type');
+  // A bitmap's signature is just "BM", as a text may begin too, but no text has a zero byte.
+  if (!mime || (mime === 'image/bmp' && !head.includes(0))) throw new ApiError('file_type');
   return { kind: 'image', mime };
 }
 
