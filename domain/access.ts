@@ -1,6 +1,6 @@
+import { addMonths } from 'date-fns/addMonths';
 import { MONTHLY_CREDITS, type User } from './api/account';
 import { DAY, daysBetween, dateOf, dayOfDate } from './time/days';
-import { addMonths } from 'date-fns/addMonths';
 import { dayAt } from './time/zones';
 
 export const CREDIT_PERIOD = 30 * DAY;
