@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import {
   confirmation,
   confirmationRequest,
@@ -13,6 +14,7 @@ import { byId, done, type Api } from '../http/api';
 import { visitsTo } from '../staff/log';
 import { announce } from '../sync/wakeups';
 import { redeemCode, sendCode } from './codes';
+import { hasLapsed } from './sessions';
 
 export function accountRoutes(api: Api, context: Context) {
   const { db, mediaDir } = context;
@@ -28,7 +30,14 @@ export function accountRoutes(api: Api, context: Context) {
         .orderBy('lastSeenAt', 'desc')
         .execute();
       return {
-        devices: devices.map((device) => ({ ...device, current: device.id === session.deviceId })),
+        devices: devices.map((device) => ({
+          ...device,
+          state:
+            device.state === 'active' && hasLapsed(device, context.now())
+              ? 'signed_out'
+              : device.state,
+          current: device.id === session.deviceId,
+        })),
       };
     },
   );
@@ -47,7 +56,7 @@ export function accountRoutes(api: Api, context: Context) {
       await db.transaction().execute(async (transaction) => {
         const device = await transaction
           .updateTable('devices')
-          .set({ state: body.lost ? 'lost' : 'signed_out' })
+          .set({ state: sql`case state when 'lost' then state else 'signed_out' end` })
           .where('accountId', '=', account.id)
           .where('id', '=', params.id)
           .returning('tokenDigest')

@@ -4,7 +4,7 @@ import type { Core } from '../context';
 
 export type Rate = { name: string; most: number; per: number };
 
-export const rateKey = ({ digest }: Core, rate: Rate, subject: string) =>
+const rateKey = ({ digest }: Core, rate: Rate, subject: string) =>
   digest(`${rate.name} ${subject}`);
 
 export async function isWithinRate(core: Core, rate: Rate, subject: string) {
@@ -14,6 +14,9 @@ export async function isWithinRate(core: Core, rate: Rate, subject: string) {
 export async function limitRate(core: Core, rate: Rate, subject: string) {
   if (!(await isWithinRate(core, rate, subject))) throw new ApiError('rate_limited');
 }
+
+export const forgetRate = (core: Core, rate: Rate, subject: string) =>
+  core.accounts.forgetHits(rateKey(core, rate, subject));
 
 /** One subscriber holds a whole IPv6 /64, so that counts as one address. */
 export function networkOf({ ip }: { ip: string }) {
