@@ -2,6 +2,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { DAY, HOUR } from '@/domain/time/days';
 import { closeOverdueJobs } from './analysis/jobs';
 import type { Context } from './context';
+import { finishAccountDeletions } from './erasure/erase';
 import { extractWaitingText } from './media/extraction';
 import { removeAbandonedUploads, removeDeletedFiles } from './media/media-folder';
 import { collectGoogleRefunds, type Stores } from './purchases/purchases';
@@ -13,6 +14,7 @@ async function sweep(context: Context) {
     .deleteFrom('codes')
     .where('sentAt', '<', now() - DAY)
     .execute();
+  await finishAccountDeletions(context);
   await removeDeletedFiles(context);
   await removeAbandonedUploads(mediaDir);
 }

@@ -6,7 +6,9 @@ import { createPgAccounts } from './accounts/pg-accounts';
 import { signInRoutes } from './accounts/sign-in-routes';
 import { analysisRoutes } from './analysis/routes';
 import type { Context, Parts } from './context';
+import { openKeyring } from './crypto/keyring';
 import { openStorage } from './db/database';
+import { awaitsAfterRestore } from './db/restore-mark';
 import { demoRoutes } from './demo/routes';
 import { startHousekeeping } from './housekeeping';
 import { aboutRoutes, describeApi } from './http/about-routes';
@@ -26,17 +28,35 @@ import { listenForWakeups } from './sync/wakeups';
 
 const SHUTDOWN_GRACE = 10_000;
 
-export async function startServer(settings: Settings, parts: Parts) {
-  const stores = storesFor(settings);
-  const storage = await openStorage(settings, parts.environment);
+async function connect(settings: Settings, environment: string) {
+  const storage = await openStorage(settings, environment);
   const wakeups = await listenForWakeups(settings.DATABASE_URL);
+  const disconnect = () => wakeups.stop().then(() => storage.db.destroy());
+  try {
+    // Only now is the servers' lock held, and the key may have been rotated while we waited for it.
+    await openKeyring(storage.db, settings.MASTER_KEY, environment);
+    if (await awaitsAfterRestore(storage.db)) {
+      throw new SetupError(
+        'This database was restored from a backup. Run `npm run staff -- after-restore` first.',
+      );
+    }
+  } catch (error) {
+    await disconnect();
+    throw error;
+  }
+  return { storage, watch: wakeups.watch, disconnect };
+}
+
+export async function startServer(settings: Settings, parts: Parts) {
+  const stores = { ...storesFor(settings), ...parts.extraStores };
+  const { storage, watch, disconnect } = await connect(settings, parts.environment);
   const context: Context = {
     ...storage,
     settings,
     parts,
     accounts: createPgAccounts(storage),
     practices: createPgPractices(storage),
-    watch: wakeups.watch,
+    watch,
     sendMail: createMailer(settings),
     digest: storage.keyring.digest,
     now: parts.now ?? Date.now,
@@ -82,8 +102,7 @@ export async function startServer(settings: Settings, parts: Parts) {
     clearInterval(idle);
     clearTimeout(deadline);
     await housekeeping.stop();
-    await wakeups.stop();
-    await storage.db.destroy();
+    await disconnect();
   }
 
   const url = await app

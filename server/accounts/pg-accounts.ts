@@ -6,6 +6,7 @@ import { sealJson, unsealJson } from '../crypto/seal';
 import type { Storage } from '../db/database';
 import type { Tables } from '../db/schema';
 import { readErasures } from '../erasure/erasure-list';
+import { removeAccountFiles } from '../media/media-folder';
 import { saveRows } from '../sync/pg-rows';
 import type { Account, AccountStore } from './account';
 
@@ -80,7 +81,7 @@ export function createPgAccounts(storage: Storage): AccountStore {
       // An account that a restore forgot comes back with its erasures.
       const erased: Row[] = [];
       for await (const erasure of readErasures(mediaDir)) {
-        if (erasure.what === 'device' || erasure.accountId !== account.id) continue;
+        if (!('accountId' in erasure) || erasure.accountId !== account.id) continue;
         if (erasure.what === 'account') return false;
         erased.push(...erasure.rows.map((row) => ({ ...row, data: null })));
       }
@@ -106,6 +107,8 @@ export function createPgAccounts(storage: Storage): AccountStore {
           .executeTakeFirst();
         if (!created.numInsertedOrUpdatedRows) return false;
         await saveRows(transaction, account, rows);
+        // Files of a forgotten account were sealed with a key that was forgotten with it.
+        await removeAccountFiles(mediaDir, account.id);
         return true;
       });
     },

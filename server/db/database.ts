@@ -40,7 +40,9 @@ export async function openStorage(settings: StorageSettings, environment: string
       rows[0]?.found && (await db.selectFrom('installation').selectAll().executeTakeFirst());
     if (installation) checkInstallation(installation, settings.MASTER_KEY, environment);
     await migrate(db);
-    await mkdir(settings.MEDIA_DIR, { recursive: true, mode: 0o700 });
+    await mkdir(settings.MEDIA_DIR, { recursive: true, mode: 0o700 }).catch((error: Error) => {
+      throw new SetupError(`MEDIA_DIR can't be used: ${error.message}`);
+    });
     return {
       db,
       keyring: await openKeyring(db, settings.MASTER_KEY, environment),

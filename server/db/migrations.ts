@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { Migrator } from 'kysely/migration';
+import { SetupError } from '../settings';
 import type { Database } from './schema';
 
 /** A released step never changes; a new one goes at the end. */
@@ -128,6 +129,9 @@ const steps = {
     create trigger staff_log_append_only before update or delete or truncate on staff_log
       for each statement execute function refuse_change();
   `,
+  '002-notice-restores': `
+    alter table installation add known_oid oid not null default 'installation'::regclass;
+  `,
 };
 
 /** Instances that start together take turns, and a failed step leaves nothing behind. */
@@ -142,5 +146,7 @@ export async function migrate(db: Database) {
   );
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();
+  if (error instanceof Error && error.message.startsWith('corrupted migrations'))
+    throw new SetupError('A newer release has upgraded this database. Run that release.');
   if (error) throw error;
 }

@@ -1,30 +1,26 @@
-import { eraseClient } from '@/domain/actions/clients';
 import { epochOf, firstRevisionOf, type Account } from '../accounts/account';
 import { accountFrom, findAccount } from '../accounts/pg-accounts';
 import type { Storage } from '../db/database';
-import { storedFileIds } from '../media/media-folder';
+import { markRestoreSettled } from '../db/restore-mark';
+import { storageKeyOf, storedFileIds } from '../media/media-folder';
+import { markRefunded } from '../purchases/purchases';
 import { createPgPractices } from '../sync/pg-practices';
 import { anyOf } from '../sync/pg-rows';
-import { changePractice, writePractice } from '../sync/practice-writer';
-import { deleteAccount, wipeTokens } from './erase';
+import { eraseAgain, repairPractice } from '../sync/practice-writer';
+import { deleteAccount, dismissStaff, wipeTokens } from './erase';
 import { readErasures, type Erasure } from './erasure-list';
 
 async function repeatErasure(storage: Storage, erasure: Erasure, now: number) {
   if (erasure.what === 'device') return wipeTokens(storage.db, erasure.tokenDigests);
   if (erasure.what === 'account') return deleteAccount(storage, erasure);
+  if (erasure.what === 'staff') return dismissStaff(storage.db, erasure.name);
+  if (erasure.what === 'refund') {
+    const { store, transactionId, refunded } = erasure;
+    return markRefunded({ ...storage, now: () => now }, { store, transactionId }, refunded);
+  }
   const account = await findAccount(storage, 'id', erasure.accountId);
-  if (!account) return;
-  await writePractice({ practices: createPgPractices(storage) }, account, async (writer) => {
-    const { rows } = writer;
-    const changes = await rows.step(async () => {
-      await rows.preload(erasure.rows.map(({ id }) => id));
-      for (const { kind, id } of erasure.rows) {
-        if (kind === 'client') await eraseClient(rows, id, now);
-        else await rows.remove(kind, id);
-      }
-    });
-    await writer.addAsOld(changes);
-  });
+  if (account)
+    await eraseAgain({ practices: createPgPractices(storage) }, account, erasure.rows, now);
 }
 
 /** The database and the media folder may come from different moments. */
@@ -44,11 +40,13 @@ async function reconcileFiles(storage: Storage, account: Account, now: number) {
     .where('accountId', '=', account.id)
     .where(({ not, eb }) => not(eb('id', '=', anyOf(onDisk))));
   const goneIds = (await gone.execute()).map(({ id }) => id);
-  await changePractice({ practices: createPgPractices(storage) }, account, async (rows) => {
-    for (const id of goneIds) {
-      if (await rows.find('attachment', id))
-        await rows.patch('attachment', id, { storageKey: null });
-    }
+  await repairPractice({ practices: createPgPractices(storage) }, account, async (rows) => {
+    const mark = async (id: string, storageKey: string | null) => {
+      if (await rows.find('attachment', id)) await rows.patch('attachment', id, { storageKey });
+    };
+    await rows.preload([...onDisk, ...goneIds]);
+    for (const id of onDisk) await mark(id, storageKeyOf(account.id, id));
+    for (const id of goneIds) await mark(id, null);
   });
   await db
     .deleteFrom('files')
@@ -86,5 +84,6 @@ export async function settleRestore(storage: Storage, now: number) {
     await repeatErasure(storage, erasure, now);
     erasures += 1;
   }
+  await markRestoreSettled(db);
   return { accounts: accounts.length, erasures };
 }

@@ -4,6 +4,7 @@ import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline as pipe, type Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { ID_PATTERN } from '@/domain/ids';
 import { DAY } from '@/domain/time/days';
 import type { Account } from '../accounts/account';
 import { cipherFor, decipherFor, IV_BYTES, TAG_BYTES } from '../crypto/seal';
@@ -36,7 +37,11 @@ export async function writeSealedFile(
   const partial = join(await folder(mediaDir, INCOMING), randomUUID());
   try {
     await pipeline(sealed, createWriteStream(partial, { flush: true, mode: 0o600 }));
-    await rename(partial, join(await folder(mediaDir, account.id), id));
+    const home = await folder(mediaDir, account.id);
+    await rename(partial, join(home, id));
+    // Or a power cut could undo the rename of a file that the device was told we hold.
+    const listing = await open(home);
+    await listing.sync().finally(() => listing.close());
   } finally {
     await rm(partial, { force: true });
   }
@@ -62,7 +67,7 @@ export async function readSealedFile(
 }
 
 export const storedFileIds = async (mediaDir: string, accountId: string) =>
-  readdir(await folder(mediaDir, accountId));
+  (await readdir(await folder(mediaDir, accountId))).filter((name) => ID_PATTERN.test(name));
 
 export const removeAccountFiles = (mediaDir: string, accountId: string) =>
   rm(join(mediaDir, accountId), { recursive: true, force: true });

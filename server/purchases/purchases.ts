@@ -5,6 +5,7 @@ import { DAY } from '@/domain/time/days';
 import { findAccount } from '../accounts/pg-accounts';
 import type { Context } from '../context';
 import { withEntitlements } from '../credits/ledger';
+import type { Storage } from '../db/database';
 import type { Database } from '../db/schema';
 import type { Settings } from '../settings';
 import { createAppStore } from './stores/app-store';
@@ -74,7 +75,7 @@ export const grantPurchase = (
 
 /** Takes back, or gives again, what a purchase granted. An unredeemed one is only remembered. */
 export async function markRefunded(
-  context: Context,
+  context: Storage & Pick<Context, 'now'>,
   key: PurchaseKey,
   refunded: boolean,
 ): Promise<void> {

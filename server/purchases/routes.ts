@@ -6,6 +6,7 @@ import { userOf } from '../accounts/account';
 import { limitRate } from '../accounts/rate-limits';
 import { authenticate } from '../accounts/sessions';
 import type { Context } from '../context';
+import { recordErasure } from '../erasure/erasure-list';
 import { done, open, type Api } from '../http/api';
 import { catalogueFor } from './catalogue';
 import { grantPurchase, markRefunded, type Stores } from './purchases';
@@ -16,9 +17,7 @@ function rethrowRefusal(error: unknown): never {
 }
 
 export function purchaseRoutes(api: Api, context: Context, stores: Stores) {
-  const verifiers = new Map<string, ReceiptVerifier | undefined>(
-    Object.entries({ ...stores, ...context.parts.extraStores }),
-  );
+  const verifiers = new Map<string, ReceiptVerifier | undefined>(Object.entries(stores));
 
   api.post(
     '/purchases',
@@ -69,12 +68,11 @@ export function purchaseRoutes(api: Api, context: Context, stores: Stores) {
       const news = await stores.app_store
         .readNotification(body.signedPayload)
         .catch(rethrowRefusal);
-      if (news)
-        await markRefunded(
-          context,
-          { store: 'app_store', transactionId: news.transactionId },
-          news.refunded,
-        );
+      if (!news) return {};
+      const key = { store: 'app_store', transactionId: news.transactionId };
+      // Apple tells of a refund only once, and the refunded receipt goes on verifying.
+      await recordErasure(context.mediaDir, { what: 'refund', ...key, refunded: news.refunded });
+      await markRefunded(context, key, news.refunded);
       return {};
     },
   );

@@ -7,8 +7,6 @@ import { appendLine, readLines } from '../media/line-file';
 
 type Line = Omit<Tables['staffLog'], 'digest'>;
 
-export const RESTORE_ACTION = 'after_restore';
-
 // A chain alone can't show that its last lines were cut off, so their numbers are also kept
 // outside the database.
 const countFile = (mediaDir: string) => join(mediaDir, 'staff-log-lines.jsonl');
@@ -48,18 +46,22 @@ export async function appendToLog(storage: Storage, entry: Omit<Line, 'line'>) {
   await appendLine(countFile(storage.mediaDir), line);
 }
 
+/** Refused tries, or adding the first member of staff, may come before `after-restore`. */
+const opensWithRestore = (lines: Line[]) =>
+  lines.find(({ allowed, action }) => allowed && action !== 'add_staff')?.action ===
+  'after_restore';
+
 export async function verifyLog(storage: Storage) {
   const counted = await linesCounted(storage.mediaDir);
   const lines = await storage.db.selectFrom('staffLog').selectAll().orderBy('line').execute();
   const faults: string[] = [];
   const lostInRestores: string[] = [];
   let previous = { line: 0, digest: '' };
-  for (const entry of lines) {
+  for (const [index, entry] of lines.entries()) {
     const missing = `lines ${previous.line + 1}–${entry.line - 1}`;
     const skips = entry.line !== previous.line + 1;
     const chained = entry.digest === digestOf(storage, previous.digest, entry);
-    if (skips && chained && entry.allowed && entry.action === RESTORE_ACTION)
-      lostInRestores.push(missing);
+    if (skips && chained && opensWithRestore(lines.slice(index))) lostInRestores.push(missing);
     else if (skips) faults.push(`${missing} were removed`);
     else if (!chained) faults.push(`line ${entry.line} was changed`);
     previous = entry;

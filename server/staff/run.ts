@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 import { email } from '@/domain/records/fields';
 import type { Account } from '../accounts/account';
 import { findAccount } from '../accounts/pg-accounts';
+import { awaitsAfterRestore } from '../db/restore-mark';
 import { SetupError } from '../settings';
 import { accountCommands } from './account-commands';
 import type { StaffContext, StaffRequest } from './command';
@@ -73,6 +74,9 @@ async function prepare(context: StaffContext, request: StaffRequest, account?: A
   if (!request.reason) throw new SetupError('every action needs a --reason');
   const command = commands.get(request.command);
   if (!command) throw new SetupError('unknown command; --help lists them');
+  const settlesRestore = isFirst || request.command === 'after-restore';
+  if (!settlesRestore && (await awaitsAfterRestore(context.db)))
+    throw new SetupError('this database was restored from a backup; run after-restore first');
   return command(context, { ...request, account });
 }
 

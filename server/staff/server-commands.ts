@@ -4,6 +4,8 @@ import { z } from 'zod';
 import { rewrapKeys } from '../crypto/keyring';
 import { SERVERS_LOCK } from '../db/database';
 import type { Database } from '../db/schema';
+import { dismissStaff } from '../erasure/erase';
+import { recordErasure } from '../erasure/erasure-list';
 import { settleRestore } from '../erasure/restore';
 import { looksRandom, masterKey, SetupError } from '../settings';
 import { moment } from './account-commands';
@@ -17,6 +19,9 @@ const staffName = (typed?: string) =>
     'a staff name of 2 to 40 letters, digits, dots or dashes',
   );
 
+const findMember = (db: Database, name: string) =>
+  db.selectFrom('staff').selectAll().where('name', '=', name).executeTakeFirst();
+
 async function requireServersStopped(db: Database) {
   const { rows } = await sql<{
     alone: boolean;
@@ -28,9 +33,7 @@ export const serverCommands: Record<string, Command> = {
   async 'add-staff'({ db, keyring }, { operands }) {
     const name = staffName(operands[0]);
     // A name is never given out twice, so the log always means one person by it.
-    if (await db.selectFrom('staff').selectAll().where('name', '=', name).executeTakeFirst()) {
-      throw new SetupError('that name is taken');
-    }
+    if (await findMember(db, name)) throw new SetupError('that name is taken');
     return async () => {
       const secret = randomBytes(24).toString('base64url');
       await db
@@ -41,16 +44,13 @@ export const serverCommands: Record<string, Command> = {
     };
   },
 
-  async 'remove-staff'({ db }, { operands, staff }) {
+  async 'remove-staff'({ db, mediaDir }, { operands, staff }) {
     const name = staffName(operands[0]);
     if (name === staff) throw new SetupError('another member of staff must remove you');
+    if (!(await findMember(db, name))) throw new SetupError('no member of staff has that name');
     return async () => {
-      const { numUpdatedRows } = await db
-        .updateTable('staff')
-        .set({ active: false })
-        .where('name', '=', name)
-        .executeTakeFirst();
-      if (!numUpdatedRows) throw new SetupError(`No member of staff is named ${name}.`);
+      await recordErasure(mediaDir, { what: 'staff', name });
+      await dismissStaff(db, name);
       return `${name} can no longer use this command.`;
     };
   },
