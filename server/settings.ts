@@ -1,4 +1,6 @@
+import { createPrivateKey } from 'node:crypto';
 import { resolve } from 'node:path';
+import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 
 /** A fault that the operator can mend. It is printed as one line, with no stack. */
@@ -20,6 +22,23 @@ const json = <T extends z.ZodType>(shape: T) =>
     })
     .pipe(shape);
 
+const isNetwork = (text: string) =>
+  text === 'loopback' || (/[.:]/.test(text) && (ipaddr.isValid(text) || ipaddr.isValidCIDR(text)));
+const networks = z
+  .string()
+  .refine(
+    (list) => list.split(',').every((network) => isNetwork(network.trim())),
+    'must be IP addresses or ranges, separated by commas',
+  );
+
+function isPrivateKey(pem: string) {
+  try {
+    return createPrivateKey(pem).asymmetricKeyType === 'rsa';
+  } catch {
+    return false;
+  }
+}
+
 export const masterKey = z
   .string()
   .regex(/^[0-9a-f]{64}$/i, 'must be 64 hex digits; make one with `openssl rand -hex 32`')
@@ -39,7 +58,7 @@ const serverSchema = storageSchema.extend({
   HOST: z.string().default('127.0.0.1'),
   PORT: count.max(65_535).default(4000),
   PUBLIC_URL: webUrl.transform((url) => new URL(url).origin),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: networks.default('loopback'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
   OPERATOR_NAME: z.string(),
@@ -64,7 +83,10 @@ const serverSchema = storageSchema.extend({
   APP_STORE_APP_ID: count.optional(),
   GOOGLE_PLAY_PACKAGE: z.string().optional(),
   GOOGLE_PLAY_ACCOUNT: json(
-    z.object({ client_email: z.string(), private_key: z.string() }),
+    z.object({
+      client_email: z.string(),
+      private_key: z.string().refine(isPrivateKey, 'must hold an RSA private_key'),
+    }),
   ).optional(),
   ACCEPT_STORE_TEST_PURCHASES: z.stringbool().default(false),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),

@@ -12,5 +12,9 @@ runEntry(async () => {
     demoFilesDir: join(__dirname, 'demo-files'),
     webDir: join(__dirname, '../web'),
   });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, server.stop);
+  // The listeners stay, since under `npm start` one Ctrl-C arrives twice.
+  await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  await server.stop();
+  // A call to the processor or the speech server could otherwise hold the process for minutes.
+  process.exit(0);
 });

@@ -13,6 +13,7 @@ import { z } from 'zod';
 import { Refusal } from '@/domain/actions';
 import { ApiError } from '@/domain/api/errors';
 import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@/domain/api/sync';
+import { present } from '@/domain/collections';
 import { id } from '@/domain/records/fields';
 import type { Session } from '../accounts/account';
 import { authenticate } from '../accounts/sessions';
@@ -51,7 +52,7 @@ export function asApiError(error: FastifyError) {
 /** A message can quote what a user typed, so a log gets only the kind of error and its frames. */
 const withoutMessage = (error: FastifyError) => ({
   type: error.name,
-  message: String(error.code ?? ''),
+  message: present([error.code, (error.cause as FastifyError | undefined)?.code]).join(' '),
   stack:
     error.stack
       ?.replace(error.message, '')
@@ -65,7 +66,7 @@ function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyR
   return reply.code(status).type('application/json').send({ error: code, message });
 }
 
-export function createHttpServer(settings: Pick<Settings, 'LOG_LEVEL' | 'TRUST_PROXY'>) {
+export function createHttpServer(settings: Partial<Pick<Settings, 'LOG_LEVEL' | 'TRUST_PROXY'>>) {
   const app = Fastify({
     logger: {
       level: settings.LOG_LEVEL,
