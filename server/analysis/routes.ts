@@ -47,7 +47,10 @@ export function analysisRoutes(api: Api, context: Context) {
 
         if (await startJob(context, job, entryIds)) {
           try {
-            await finishJob(context, account, id, await askProcessor(context.settings, kind, text));
+            const lines = await askProcessor(context.settings, kind, text);
+            // The lines quote the entries, so they must not outlive one that was erased meanwhile.
+            await requireSendable(readPractice(context.db, account), entryIds);
+            await finishJob(context, account, id, lines);
           } catch (err) {
             log.warn({ err }, 'analysis failed');
             await failJob(context, job);

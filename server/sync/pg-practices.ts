@@ -13,6 +13,7 @@ import { WAKEUP_CHANNEL } from './wakeups';
 
 const PAGE_ROWS = 4000;
 const PAGE_BYTES = 2 * 1024 * 1024;
+const SLUG_LOCKS = 1;
 const isJournal = sql<boolean>`kind = any(${journalKinds}::text[])`;
 
 async function readPage(db: Database, account: Account, filterAndOrder: RawBuilder<unknown>) {
@@ -50,6 +51,8 @@ function lockedPractice(
     },
 
     async claimSlug(slug) {
+      // Two accounts that want one slug take turns, so that the second is refused by name.
+      await sql`select pg_advisory_xact_lock(${SLUG_LOCKS}, hashtext(${slug}))`.execute(db);
       const holder = await db
         .selectFrom('accounts')
         .select('id')
