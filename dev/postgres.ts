@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
-import pg from 'pg';
 import { SetupError } from '@/server/settings';
+import pg from 'pg';
 
 const SOCKET_FOLDERS = ['/var/run/postgresql', '/run/postgresql', '/tmp'];
 const ADDRESS = /^(postgres(?:ql)?:\/\/[^/?]*)\/?([^?]*)/;

@@ -40,7 +40,8 @@ function failureOf(error: unknown) {
   if (!isAxiosError(error)) return error;
   const { data, status = 0, headers } = error.response ?? {};
   const isBinaryJson =
-    data instanceof ArrayBuffer && String(headers?.['content-type']).includes('json');
+    error.config?.responseType === 'arraybuffer' &&
+    String(headers?.['content-type']).includes('json');
   const reply = errorReply.safeParse(
     isBinaryJson ? JSON.parse(new TextDecoder().decode(data)) : data,
   );
@@ -50,6 +51,10 @@ function failureOf(error: unknown) {
 
 export const isApiError = (error: unknown, ...codes: ApiErrorCode[]) =>
   error instanceof ApiError && codes.includes(error.code);
+
+/** A code that was sent a moment ago is as good as a new one. */
+export const unlessJustSent = (error: unknown) =>
+  isApiError(error, 'resend_too_soon') || Promise.reject(error);
 
 type Connection = Pick<AxiosRequestConfig, 'adapter' | 'signal'> & { url: string; token?: string };
 

@@ -4,7 +4,6 @@ import { Unreachable } from './api';
 import type { FailureCode } from './db/schema';
 
 type DeviceProblem =
-  | 'demo_read_only'
   | 'camera_denied'
   | 'image_unreadable'
   | 'wrong_passcode'

@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
-
 import { maskText } from '@/domain/masking';
 
 const TARGETS = [

@@ -57,7 +57,8 @@ export async function exportApp(
   args: string[],
   environment: Record<string, string> = {},
 ) {
-  const expo = spawnExpo(['export', project, '--output-dir', outDir, ...args], environment, {
+  const expo = spawnExpo(['export', '--output-dir', outDir, ...args], environment, {
+    cwd: join(ROOT, project),
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const [log, [code]] = await Promise.all([expo.stdout!.toArray(), once(expo, 'exit')]);

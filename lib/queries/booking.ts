@@ -3,6 +3,7 @@ import { previewItem, type Preview } from '@/domain/actions/preview';
 import { endOf, intersects, planOf, spanOf } from '@/domain/calendar/meetings';
 import { sameJson } from '@/domain/collections';
 import { derivedId } from '@/domain/ids';
+import { isDirect } from '@/domain/money/charges';
 import type { Meeting, MeetingType, Plan } from '@/domain/records';
 import { DAY, includesDay } from '@/domain/time/days';
 import { dayAt } from '@/domain/time/zones';
@@ -73,7 +74,10 @@ export async function readLastPlan(
   const applies =
     announced &&
     start >= announced.from &&
-    (last.start < announced.from || last.createdAt <= announced.setAt);
+    (last.start < announced.from ||
+      Object.values(last.payments).some(
+        (paid) => isDirect(paid) && Date.parse(paid.paidOn) <= announced.setAt,
+      ));
   return { ...planOf(last), ...(applies && { amount: announced.amount, shares: null }) };
 }
 

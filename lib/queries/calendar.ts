@@ -1,11 +1,11 @@
 import { intersects } from '@/domain/calendar/meetings';
+import { isFromPackage } from '@/domain/money/charges';
 import { DAY, type Day, type DayRange } from '@/domain/time/days';
 import { dayAt, spanOfDays, startOfDay } from '@/domain/time/zones';
 import type { Reader } from '../db/database';
 import { linkedTo, ofKind, readRecords, recordsByIds } from '../db/records';
 import { meetingByKey, meetingsFrom, meetingsIn } from './meetings';
 import { peopleOf } from './people';
-import { isFromPackage } from '@/domain/money/charges';
 
 export const timeOffIn = (reader: Reader, { from, to }: DayRange) =>
   readRecords(

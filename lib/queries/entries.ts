@@ -7,6 +7,7 @@ import { ID_PATTERN, ownEntryId, summaryId } from '@/domain/ids';
 import type { Entry, Meeting } from '@/domain/records';
 import { DAY } from '@/domain/time/days';
 import type { Reader } from '../db/database';
+import { labels } from '../db/indexing';
 import {
   linkedTo,
   ofKind,
@@ -16,7 +17,6 @@ import {
   recordsLinkedTo,
   workspaceOf,
 } from '../db/records';
-import { labels } from '../db/indexing';
 import { listOf, query } from '../db/schema';
 import { meetingByKey, meetingsIn, meetingsOfClient } from './meetings';
 import { peopleOf } from './people';

@@ -1,3 +1,4 @@
+import { PAGE_ID } from '@/domain/ids';
 import { clientWithContact } from '@/domain/people/contacts';
 import type { Inquiry } from '@/domain/records';
 import type { Reader } from '../db/database';
@@ -22,3 +23,5 @@ export async function readInquiry(reader: Reader, id: string) {
   /** The client made from it, or else one who already has its phone or e-mail. */
   return { inquiry, client: client ?? null };
 }
+
+export const readPage = (reader: Reader) => recordById(reader, 'page', PAGE_ID);

@@ -19,7 +19,7 @@ import { ofKind, readRecords, recordById, withLabel } from '../db/records';
 import { meetingsIn, storedMeetingsIn } from './meetings';
 import { peopleOf } from './people';
 
-const datedWithin = <K extends 'expense' | 'package'>(
+export const datedWithin = <K extends 'expense' | 'package'>(
   reader: Reader,
   kind: K,
   { from, to }: DayRange,

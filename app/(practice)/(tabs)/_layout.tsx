@@ -1,0 +1,1 @@
+export { SectionTabs as default } from '@/components/shell/section-tabs';

@@ -1,0 +1,1 @@
+export { InquiriesScreen as default } from '@/components/inquiries/inquiries-screen';

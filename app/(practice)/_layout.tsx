@@ -1,0 +1,3 @@
+export { PracticeShell as default } from '@/components/shell/practice-shell';
+
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,1 @@
+export { NewInquiryScreen as default } from '@/components/inquiries/new-inquiry-screen';

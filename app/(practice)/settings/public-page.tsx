@@ -1,0 +1,1 @@
+export { PublicPageScreen as default } from '@/components/settings/public-page-screen';

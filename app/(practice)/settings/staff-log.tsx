@@ -1,0 +1,1 @@
+export { StaffLogScreen as default } from '@/components/settings/staff-log-screen';

@@ -1,0 +1,1 @@
+export { TaxSettingsScreen as default } from '@/components/settings/tax-settings-screen';

@@ -1,0 +1,2 @@
+export { AppRoot as default } from '@/components/shell/app-root';
+export { CrashScreen as ErrorBoundary } from '@/components/shell/crash-screen';

@@ -1,0 +1,105 @@
+import { useWatch } from 'react-hook-form';
+import { meetingForm, type MeetingForm as Values } from '@/domain/forms/meeting';
+import { meetingTypes, type Booking, type Client } from '@/domain/records';
+import { usePeople } from '@/hooks/use-people';
+import { useTimeZone } from '@/hooks/use-practice';
+import { useSchemaForm } from '@/hooks/use-schema-form';
+import { useWords } from '@/hooks/use-words';
+import { ClientsField } from '../clients/clients-field';
+import { FormScreen } from '../common/form-screen';
+import { Row } from '../common/layout';
+import { FormDay, FormTime } from '../fields/date-fields';
+import { FormChoice } from '../fields/form-choice';
+import { FormText, plainText } from '../fields/text-field';
+import { ClientTime } from '../meetings/client-time';
+import { BillingFields } from './billing-fields';
+import { ClashWarning } from './clash-warning';
+import { RepeatFields } from './repeat-fields';
+import { useLastPlan } from './use-last-plan';
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  values: Values;
+  /** The meeting being edited. */
+  own?: { id: string; inSeries: boolean };
+  /** A client who will exist only once this is saved. */
+  newcomer?: Client;
+  suggests?: boolean;
+  onSave(booking: Booking): Promise<boolean>;
+};
+
+export function MeetingForm({ values, own, newcomer, suggests = false, ...screen }: Props) {
+  const { t } = useWords();
+  const schema = meetingForm(useTimeZone());
+  const form = useSchemaForm(schema, values);
+  const { control } = form;
+  const typed = useWatch({ control }) as Values;
+  useLastPlan(form, suggests);
+
+  const people = usePeople(typed.clientIds, newcomer);
+  // When the meeting is, read apart from the fields that may still be unfinished.
+  const timing = schema.safeParse({
+    ...typed,
+    type: 'triad',
+    clientIds: [],
+    title: '',
+    amount: '',
+    videoLink: '',
+  }).data;
+
+  return (
+    <FormScreen
+      {...screen}
+      form={form}
+      footer={timing && <ClashWarning booking={timing} ownId={own?.id} />}
+    >
+      <FormChoice
+        wraps
+        control={control}
+        name="type"
+        label={t('booking.type')}
+        options={meetingTypes}
+        labelOf={(type) => t(`meetingType.${type}`)}
+      />
+      {typed.type !== 'client' && (
+        <FormText
+          control={control}
+          name="title"
+          label={t('booking.name')}
+          placeholder={t(`meetingType.${typed.type}`)}
+        />
+      )}
+      <ClientsField
+        control={control}
+        name="clientIds"
+        label={typed.type === 'client' ? t('booking.client') : t('booking.participants')}
+        oneAtATime={typed.type === 'client'}
+        newcomer={newcomer}
+      />
+      <Row top>
+        <FormDay fill control={control} name="day" label={t('common.date')} />
+        <FormTime fill control={control} name="minutes" label={t('booking.start')} />
+      </Row>
+      {timing && <ClientTime start={timing.start} clientIds={typed.clientIds} people={people} />}
+      <FormText
+        control={control}
+        name="duration"
+        inputMode="numeric"
+        label={t('booking.duration')}
+      />
+      <BillingFields form={form} people={people} />
+      <FormText
+        {...plainText}
+        control={control}
+        name="videoLink"
+        inputMode="url"
+        placeholder="https://"
+        label={t('booking.link')}
+      />
+      {(!own || own.inSeries) && (
+        <RepeatFields form={form} repeat={timing?.repeat ?? null} inSeries={Boolean(own)} />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,67 @@
+import { useRef } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useBeforeLeaving } from '@/hooks/use-before-leaving';
+import { confirmDanger } from '@/lib/feedback';
+import { goBack } from '@/lib/navigation';
+import { Button } from './button';
+import { Screen, type ScreenProps } from './screen';
+import { Text } from './text';
+
+type Props<Input extends FieldValues, Output> = ScreenProps & {
+  form: UseFormReturn<Input, unknown, Output>;
+  /** Resolves to whether it saved. If not, the form stays as it is. */
+  onSave(values: Output): Promise<boolean>;
+  onSaved?(): void;
+  saveLabel?: string;
+};
+
+export function FormScreen<Input extends FieldValues, Output>({
+  form,
+  onSave,
+  onSaved = goBack,
+  saveLabel,
+  footer,
+  ...screen
+}: Props<Input, Output>) {
+  const { t } = useTranslation();
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const saved = useRef(false);
+
+  useBeforeLeaving(
+    isDirty,
+    async () =>
+      saved.current ||
+      confirmDanger({
+        title: t('form.leaveTitle'),
+        label: t('form.leave'),
+        cancelLabel: t('form.stay'),
+      }),
+  );
+
+  async function save(values: Output) {
+    saved.current = await onSave(values);
+    if (saved.current) onSaved();
+  }
+
+  return (
+    <Screen
+      {...screen}
+      footer={
+        <>
+          {footer}
+          {Object.keys(errors).length > 0 && (
+            <Text size="small" ink="danger" center>
+              {t('form.check')}
+            </Text>
+          )}
+          <Button
+            edits
+            label={saveLabel ?? t('common.save')}
+            onPress={() => form.handleSubmit(save)()}
+          />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { IconButton } from './icon-button';
+import { Row } from './layout';
+import { Text } from './text';
+
+type Props = { label: string; onStep(step: number): void; fill?: boolean };
+
+export function Stepper({ label, onStep, fill }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Row gap="none" fill={fill}>
+      <IconButton
+        icon="chevron-back-outline"
+        label={t('common.earlier')}
+        repeats
+        onPress={() => onStep(-1)}
+      />
+      <Text size="strong" fill center aria-live="polite">
+        {label}
+      </Text>
+      <IconButton
+        icon="chevron-forward-outline"
+        label={t('common.later')}
+        repeats
+        onPress={() => onStep(1)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,74 @@
+import { useRef, useState, type ReactNode } from 'react';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { mayEdit } from '@/lib/editing';
+import { showProblem } from '@/lib/feedback';
+
+export type TouchableProps = Omit<PressableProps, 'onPress' | 'style' | 'children'> & {
+  onPress(): unknown;
+  /** It changes the practice, so in the demo or without access it explains itself instead. */
+  edits?: boolean;
+  /** Quick taps in a row are all meant, as on a stepper or a checkbox. */
+  repeats?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode | ((busy: boolean) => ReactNode);
+};
+
+export const DOUBLE_TAP = 400;
+const BUSY_AFTER = 150;
+
+/** Every control is one of these: it acts once on a double tap, and shows any failure. */
+export function Touchable({
+  onPress,
+  edits,
+  repeats,
+  style,
+  children,
+  role = 'button',
+  ...props
+}: TouchableProps) {
+  const last = useRef({ at: -Infinity, running: false });
+  const [busy, setBusy] = useState(false);
+
+  async function press() {
+    const at = performance.now();
+    if (!repeats && (last.current.running || at - last.current.at < DOUBLE_TAP)) return;
+    if (edits && !mayEdit()) return;
+    last.current = { at, running: true };
+    const timer = setTimeout(() => setBusy(true), BUSY_AFTER);
+    await (async () => onPress())().catch(showProblem);
+    clearTimeout(timer);
+    last.current.running = false;
+    setBusy(false);
+  }
+
+  // react-native-web answers Space only on buttons.
+  const spaceKey = Platform.OS === 'web' &&
+    role !== 'button' && {
+      onKeyDown(event: KeyboardEvent) {
+        if (event.key !== ' ') return;
+        event.preventDefault();
+        void press();
+      },
+    };
+
+  return (
+    <Pressable
+      {...props}
+      {...spaceKey}
+      role={role}
+      onPress={press}
+      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+    >
+      {typeof children === 'function' ? children(busy) : children}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.7 }, disabled: { opacity: 0.5 } });

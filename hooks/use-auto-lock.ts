@@ -1,0 +1,17 @@
+import { useRef } from 'react';
+import { MINUTE } from '@/domain/time/days';
+import { lockNow } from '@/lib/session/lock';
+import { useOnAppState } from './use-on-app-state';
+
+/** Long enough to pick a photo or copy a link in another app. */
+const GRACE = MINUTE;
+
+export function useAutoLock() {
+  const leftAt = useRef<number | null>(null);
+  useOnAppState((state) => {
+    if (state === 'background') leftAt.current = Date.now();
+    if (state !== 'active' || leftAt.current === null) return;
+    if (Math.abs(Date.now() - leftAt.current) >= GRACE) lockNow();
+    leftAt.current = null;
+  });
+}

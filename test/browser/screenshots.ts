@@ -1,0 +1,57 @@
+// Draws the README's pictures. With --all FOLDER, draws every screen at three widths in both languages.
+import { parseArgs } from 'node:util';
+import { chromium } from '@playwright/test';
+import { seedPractice } from '@/dev/seed';
+import { MORNING, shiftClock } from './clock';
+import exportApp, { DEV_WEB_DIR } from './export-app';
+import { Kreslo } from './kreslo';
+import { tour, wordsOf } from './tour';
+import { startTestServer } from '../support/server';
+import { chromiumOptions } from '@/scripts/chromium';
+
+const EMAIL = 'maria@example.org';
+const heights = { 320: 640, 390: 844, 1280: 800 };
+const forReadme = ['390-ru-home', '390-ru-entry', '390-ru-money', '1280-ru-calendar-week'];
+
+async function drawScreenshots() {
+  const { all, only = '' } = parseArgs({
+    options: { all: { type: 'string' }, only: { type: 'string' } },
+  }).values;
+  await exportApp();
+  const server = await startTestServer({}, { webDir: DEV_WEB_DIR });
+  const browser = await chromium.launch(chromiumOptions());
+  try {
+    server.clock.offset = Date.parse(MORNING) - Date.now();
+    await seedPractice(server.context, EMAIL, 'Europe/Moscow');
+    for (const [width, height] of Object.entries(heights)) {
+      for (const language of ['ru', 'en']) {
+        const set = `${width}-${language}`;
+        if (all ? !set.includes(only) : !forReadme.some((name) => name.startsWith(set))) continue;
+        const context = await browser.newContext({
+          viewport: { width: Number(width), height },
+          locale: 'en-GB',
+          timezoneId: 'Europe/Moscow',
+        });
+        await shiftClock(context, server.clock.offset);
+        const app = new Kreslo(await context.newPage(), server);
+        await app.visit('/');
+        await app.signIn(EMAIL);
+        await app.settings();
+        await app.pick(wordsOf(language).languageName[language]);
+        await app.press(wordsOf(language).common.back);
+        const look = async (name) => {
+          if (!all && !forReadme.includes(`${set}-${name}`)) return;
+          await app.page.waitForTimeout(400);
+          await app.page.screenshot({ path: `${all ?? 'docs/screenshots'}/${set}-${name}.png` });
+        };
+        await tour(app, language, look, { editable: true });
+        await context.close();
+      }
+    }
+  } finally {
+    await browser.close();
+    await server.stop();
+  }
+}
+
+void drawScreenshots();
