@@ -39,25 +39,29 @@ async function endMeetings(rows: Workspace, clientId: string, at: number, refund
   }
 }
 
-async function eraseEntries(rows: Workspace, ownerIds: string[]) {
-  await rows.preloadLinked('entry', ownerIds);
-  const entryIds = [];
-  for (const ownerId of ownerIds) {
-    for (const { id, clientId } of await rows.linkedTo('entry', ownerId)) {
-      // A meeting handed to another client still has the entry of the one it was first booked for.
-      if (clientId && (await rows.find('client', clientId))) continue;
-      await rows.remove('entry', id);
-      entryIds.push(id);
-    }
-  }
+/** Their files, their conflicted copies and the drafts that quote them go too. */
+export async function eraseEntries(rows: Workspace, entryIds: string[]) {
+  if (!entryIds.length) return;
+  for (const id of entryIds) await rows.remove('entry', id);
   for (const kind of ['attachment', 'draft'] as const) {
     await rows.preloadLinked(kind, entryIds);
     for (const entryId of entryIds) {
       for (const { id } of await rows.linkedTo(kind, entryId)) await rows.remove(kind, id);
     }
   }
-  // Conflicted copies link to their originals.
-  if (entryIds.length) await eraseEntries(rows, entryIds);
+  await eraseEntriesOf(rows, entryIds);
+}
+
+async function eraseEntriesOf(rows: Workspace, ownerIds: string[]) {
+  await rows.preloadLinked('entry', ownerIds);
+  const entryIds = [];
+  for (const ownerId of ownerIds) {
+    for (const { id, clientId } of await rows.linkedTo('entry', ownerId)) {
+      // A meeting handed to another client still has the entry of the one it was first booked for.
+      if (!clientId || !(await rows.find('client', clientId))) entryIds.push(id);
+    }
+  }
+  await eraseEntries(rows, entryIds);
 }
 
 /** Meetings and packages stay, under an id that no longer has a name, so that totals hold. */
@@ -69,7 +73,7 @@ export async function eraseClient(rows: Workspace, clientId: string, at: number)
     rows.put('meeting', await vetted(rows, meeting));
     ownerIds.push(meeting.id);
   }
-  await eraseEntries(rows, ownerIds);
+  await eraseEntriesOf(rows, ownerIds);
   for (const kind of ['inquiry', 'draft'] as const) {
     for (const { id } of await rows.linkedTo(kind, clientId)) await rows.remove(kind, id);
   }

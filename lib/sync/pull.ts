@@ -1,5 +1,6 @@
 import { parseCursor, type PullReply } from '@/domain/api/sync';
 import { sameJson } from '@/domain/collections';
+import { idsIn } from '@/domain/ids';
 import type { SyncedRow } from '@/domain/records';
 import type { Transaction } from '../db/database';
 import { readLocals, writeLocals } from '../db/locals';
@@ -23,7 +24,7 @@ const erasesClient = (rows: SyncedRow[]) =>
 async function releaseItemsOn(tx: Transaction, rows: SyncedRow[]) {
   const deleted = new Set(rows.flatMap(({ id, data }) => (data ? [] : [id])));
   for (const item of await readOutbox(tx, wholeOutbox.where('state', '=', 'failed'))) {
-    if (item.rowIds.some((id) => deleted.has(id))) requeue(tx, item.id);
+    if ([...item.rowIds, ...idsIn(item.action)].some((id) => deleted.has(id))) requeue(tx, item.id);
   }
 }
 

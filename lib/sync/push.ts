@@ -65,6 +65,8 @@ function batchOf(items: OutboxItem[]) {
   for (const item of items.slice(0, limits.pushItems)) {
     characters += JSON.stringify(item.action).length;
     if (batch[0] && (batch[0].attempts || item.attempts || characters > BATCH_CHARACTERS)) break;
+    // Nothing new joins a batch that got no answer, so that saves made offline go on merging.
+    if (batch[0]?.everSent && !item.everSent) break;
     batch.push(item);
   }
   return batch;

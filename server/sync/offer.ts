@@ -37,6 +37,9 @@ export function takeOffer(core: Core, account: Account, offer: OfferRequest) {
     const epoch = epochOf(transaction.head);
     if (offer.epoch >= epoch)
       throw new ApiError('bad_request', 'Nothing was lost since that epoch.');
+    // An account that the backup never knew is made anew, and has its trial to get its rows back.
+    if (transaction.head.epochs.length === 1 && core.now() >= transaction.head.accessUntil)
+      throw new ApiError('access_ended');
     const lost = offer.rows.filter(({ revision }) => revision < firstRevisionOf(epoch));
     const offered = await firstOffers(writer, account, lost);
 

@@ -1,5 +1,5 @@
 import { Workspace, type Change } from '@/domain/actions';
-import { eraseClient } from '@/domain/actions/clients';
+import { eraseClient, eraseEntries } from '@/domain/actions/clients';
 import type { Kind } from '@/domain/records';
 import type { Account } from '../accounts/account';
 import type { Core } from '../context';
@@ -86,6 +86,10 @@ export const eraseAgain = (
 ) =>
   repairPractice(core, account, async (rows) => {
     await rows.preload(erased.map(({ id }) => id));
+    await eraseEntries(
+      rows,
+      erased.flatMap(({ kind, id }) => (kind === 'entry' ? [id] : [])),
+    );
     for (const { kind, id } of erased) {
       if (kind === 'client') await eraseClient(rows, id, now);
       // A first meeting can be a series on one side of a restore and a single one on the other.
