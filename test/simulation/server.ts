@@ -26,8 +26,7 @@ export function createServer({ pageRows, alterTransaction = (transaction) => tra
     now: () => clock.now,
     sendMail: async ({ text }) => void ([code] = /\d{6}/.exec(text)),
   });
-  // Dropping the connection is how the server plays offline.
-  const handle = (request) => app.inject(request).catch(() => null);
+  const handle = (request) => app.inject(request);
   const guest = apiOver(handle);
 
   return {
@@ -35,6 +34,7 @@ export function createServer({ pageRows, alterTransaction = (transaction) => tra
     storage,
     clock,
     handle,
+    listen: () => app.listen({ host: '127.0.0.1', port: 0 }),
 
     handleWithoutCommit(request) {
       failsCommit = true;

@@ -24,6 +24,13 @@ const usualWeights = {
   'meeting.hold': 3,
   'meeting.pay': 2,
   'series.edit': 3,
+  // These seldom find anything to be done to.
+  'meeting.restore': 4,
+  'timeOff.delete': 4,
+  'draft.mark': 3,
+  'draft.delete': 2,
+  'expense.update': 3,
+  'debt.settle': 3,
 };
 
 /** Each run leans towards one area, so that its devices meet on the same rows. */
@@ -40,7 +47,7 @@ export async function act(world, phone, type, generate = generators[type]) {
     const { onDone, writer, ...fields } = await generate(sceneOf(world, phone));
     const action = actionSchema.parse({ type, ...fields });
     const changes = await dispatch(phone, action);
-    onDone?.();
+    onDone?.(changes);
     if (writer) world.writers.set(action.id, new Set(world.writers.get(action.id)).add(writer));
     if (changes.length) await noteQueued(world, phone, action, changes);
     return true;

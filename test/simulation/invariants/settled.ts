@@ -51,15 +51,13 @@ export function savedTextSurvives({ world: { words }, account, rows }) {
 
 function oneWriterMakesNoCopy({ world, rows }) {
   if (world.restores) return;
-  const discarded = [...world.items.values()].filter((item) => item.discarded);
+  const items = [...world.items.values()];
   for (const { copyOf, id } of live(rows, 'entry')) {
     if (!rows.get(copyOf)?.data || world.writers.get(copyOf)?.size > 1) continue;
-    // The first text of a copy was put there by a conflict, which is a writer of its own.
-    const beganAsCopy = [...world.writers.get(copyOf)].some((editor) => editor.openedCopy);
-    ok(
-      beganAsCopy || discarded.some(({ action }) => action.id === copyOf),
-      `One writer made the copy ${id} of ${copyOf}`,
-    );
+    // The conflict that made a copy is a writer of it too.
+    const beganAsCopy = items.some((item) => conflictedCopyId(item.id) === copyOf);
+    const lostItsBase = items.some(({ discarded, action }) => discarded && action.id === copyOf);
+    ok(beganAsCopy || lostItsBase, `One writer made the copy ${id} of ${copyOf}`);
   }
 }
 
