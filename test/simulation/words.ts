@@ -4,7 +4,7 @@ export const wordsIn = (text) => text.match(/\bword\d+x/g) ?? [];
 
 /** Every save adds a word that no other has, so each piece of text can be followed to the end. */
 export class Words {
-  /** The owner of the entry in which each word was saved. */
+  /** Where each word was saved. */
   saved = new Map();
   /** Removed by someone who saw them, or given up with the last place that had them. */
   released = new Set();

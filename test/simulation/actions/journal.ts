@@ -64,7 +64,8 @@ export const journalActions = {
         // An erasure that takes no text here and now may yet be lost before the server has it.
         const isErasing = phone.view.outbox.some(({ action }) => action.type === 'client.erase');
         if (isErasing && !changes.length) return;
-        for (const word of added) words.saved.set(word, { account: phone.account, owner });
+        for (const word of added)
+          words.saved.set(word, { account: phone.account, entryId: id, owner });
       },
     };
   },

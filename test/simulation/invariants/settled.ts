@@ -1,5 +1,5 @@
 import { deepStrictEqual, ok } from 'node:assert';
-import { PAGE_ID, SETTINGS_ID } from '@/domain/ids';
+import { conflictedCopyId, PAGE_ID, SETTINGS_ID } from '@/domain/ids';
 import { statements } from '@/lib/db/driver';
 import { assertSameRows, isDeleted, live } from '../rows';
 import { wordsIn } from '../words';
@@ -20,32 +20,35 @@ export async function everyoneAgrees({ rows, phones }) {
   }
 }
 
-function wasErased({ rows, history }, word, owner) {
+function wasErased(world, { rows, history }, word, { entryId, owner }) {
   if (owner.clientId) return isDeleted(rows, owner.clientId);
   // An entry with no client of its own goes with the people of a meeting that it was linked to.
   const states = [...history.values()];
   const holders = states
     .flatMap((state) => live(state, 'entry'))
-    .filter(({ body }) => body.includes(word));
-  const meetings = [owner.meeting?.id, ...holders.map(({ meetingId }) => meetingId)].flatMap((id) =>
-    states.map((state) => state.get(id)?.data),
-  );
-  return [owner.meeting?.seen?.plan, ...meetings].some(
-    (plan) =>
-      plan === null ||
-      (plan?.clientIds?.length && plan.clientIds.every((id) => isDeleted(rows, id))),
-  );
+    .filter(({ id, body }) => id === entryId || body.includes(word));
+  const holderIds = [entryId, ...holders.map(({ id }) => id)];
+  const targets = [...world.items.values()]
+    .filter(({ action }) => holderIds.includes(action.id))
+    .map(({ action }) => action.meeting ?? action.owner?.meeting);
+  return [owner.meeting, ...targets, ...holders.map(({ meetingId }) => ({ id: meetingId }))]
+    .flatMap((target) => [
+      target?.seen?.plan,
+      ...states.map((state) => state.get(target?.id)?.data),
+    ])
+    .some(
+      (plan) =>
+        plan === null ||
+        (plan?.clientIds?.length && plan.clientIds.every((id) => isDeleted(rows, id))),
+    );
 }
 
-export function savedTextSurvives({ world: { words }, account, rows }) {
+export function savedTextSurvives({ world, account, rows }) {
   const kept = new Set(live(rows, 'entry').flatMap(({ body }) => wordsIn(body)));
-  for (const [word, saved] of words.saved) {
+  for (const [word, saved] of world.words.saved) {
     if (saved.account !== account) ok(!kept.has(word), `${word} is in another account`);
-    else
-      ok(
-        kept.has(word) || words.released.has(word) || wasErased(account, word, saved.owner),
-        `${word} is lost`,
-      );
+    else if (!kept.has(word) && !world.words.released.has(word))
+      ok(wasErased(world, account, word, saved), `${word} is lost`);
   }
 }
 
