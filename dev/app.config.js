@@ -1,5 +1,5 @@
 const { expo } = require('../app.json');
 
-const fromRoot = JSON.parse(JSON.stringify(expo).replaceAll('"./assets/', '"../assets/'));
+const fromRoot = JSON.parse(JSON.stringify(expo).replaceAll('"./', '"../'));
 
 module.exports = { ...fromRoot, experiments: { ...expo.experiments, typedRoutes: false } };
