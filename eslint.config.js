@@ -17,6 +17,12 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
+  // The peers are installed only when the benchmark runs.
+  { files: ['bench/**'], rules: { 'import/no-unresolved': 'off' } },
+  {
+    files: ['dev/*.ts', '{scripts,test,bench}/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off' },
+  },
   {
     files: ['index.ts', '{app,components,hooks,lib,domain,constants,server}/**/*.{ts,tsx}'],
     ignores: ['**/*.test.*'],

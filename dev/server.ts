@@ -3,10 +3,11 @@ import type { Parts } from '@/server/context';
 import { ReceiptRefused, type ReceiptVerifier } from '@/server/purchases/stores/verifier';
 import { readSettings } from '@/server/settings';
 import { startServer } from '@/server/start';
-import { DEV_MASTER_KEY, STAND_IN_STORE } from './fixtures';
+import { DEV_MASTER_KEY, FIXED_TRANSCRIPT, STAND_IN_STORE } from './fixtures';
 import { ensureDatabase } from './postgres';
 import { startInbox, type Mail } from './stand-ins/inbox';
 import { startProcessor } from './stand-ins/processor';
+import { startSpeechServer } from './stand-ins/speech-server';
 
 const standInStore: ReceiptVerifier = {
   async verify({ receipt, productId }) {
@@ -18,7 +19,7 @@ const standInStore: ReceiptVerifier = {
 
 type Environment = { DATABASE_URL: string; MEDIA_DIR: string } & Record<string, string | undefined>;
 
-/** The real server, with stand-ins for mail, the analysis processor and the stores. */
+/** The real server, with stand-ins for mail, speech, the analysis processor and the stores. */
 export async function startDevServer(
   environment: Environment,
   parts: Partial<Parts> = {},
@@ -27,7 +28,8 @@ export async function startDevServer(
   await ensureDatabase(environment.DATABASE_URL);
   const inbox = await startInbox(onMail);
   const processor = await startProcessor();
-  const stopStandIns = () => [inbox, processor].forEach((standIn) => standIn.stop());
+  const speech = await startSpeechServer(FIXED_TRANSCRIPT.ru);
+  const stopStandIns = () => [inbox, processor, speech].forEach((standIn) => standIn.stop());
 
   try {
     const settings = readSettings({
@@ -39,6 +41,7 @@ export async function startDevServer(
       OPERATOR_CONTACT: 'hello@kreslo.test',
       ANALYSIS_URL: `${processor.url}/v1`,
       ANALYSIS_MODEL: 'stand-in',
+      SPEECH_URL: `${speech.url}/inference`,
       PRICES:
         '{"access_1_month":690,"access_6_months":3490,"access_12_months":5990,"credits_30":490}',
       CODES_PER_IP_HOUR: '10000',

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { MINUTE } from '@/domain/time/days';
 import { lockNow } from '@/lib/session/lock';
 import { useOnAppState } from './use-on-app-state';
@@ -8,6 +8,8 @@ const GRACE = MINUTE;
 
 export function useAutoLock() {
   const leftAt = useRef<number | null>(null);
+  // Android can drop the screens and keep the app running, and no return is seen then.
+  useEffect(() => lockNow, []);
   useOnAppState((state) => {
     if (state === 'background') leftAt.current = Date.now();
     if (state !== 'active' || leftAt.current === null) return;

@@ -4,6 +4,7 @@ import {
   setAudioModeAsync,
   useAudioRecorder,
 } from 'expo-audio';
+import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { limits } from '@/domain/limits';
@@ -29,7 +30,8 @@ const METER_INTERVAL = 150;
 export function useDictation(editor: EntryText) {
   const { device, work } = usePractice();
   const recorder = useAudioRecorder(SPEECH);
-  const startedAt = useRef<number | null>(null);
+  const navigation = useNavigation();
+  const take = useRef<{ startedAt: number; uri: string | null } | null>(null);
   const [meter, setMeter] = useState<{ seconds: number; level: number } | null>(null);
   const recording = meter !== null;
 
@@ -37,35 +39,49 @@ export function useDictation(editor: EntryText) {
   async function start() {
     if (!(await requestRecordingPermissionsAsync()).granted) return false;
     await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
-    await recorder.prepareToRecordAsync();
+    // Without options iOS records into the last file again, which may not have been read yet.
+    await recorder.prepareToRecordAsync(SPEECH);
     recorder.record();
-    startedAt.current = Date.now();
+    take.current = { startedAt: Date.now(), uri: recorder.uri };
     setMeter({ seconds: 0, level: 0 });
     return true;
   }
 
-  async function stop() {
-    if (startedAt.current === null) return;
-    const seconds = Math.round((Date.now() - startedAt.current) / 1000);
-    startedAt.current = null;
-    setMeter(null);
+  async function stopRecorder() {
     await recorder.stop();
+    return recorder.uri!;
+  }
+
+  async function finish({ released }: { released: boolean }) {
+    if (!take.current) return;
+    const { startedAt, uri } = take.current;
+    const seconds = Math.round((Date.now() - startedAt) / 1000);
+    take.current = null;
+    setMeter(null);
     const mimeType = Platform.OS === 'web' ? 'audio/webm' : 'audio/mp4';
     await keepRecording(
       device,
       { entryId: editor.id, owner: editor.owner, mimeType, language: currentLanguage(), seconds },
-      await takeBytes(recorder.uri!),
+      await takeBytes(released ? uri! : await stopRecorder()),
     );
     work?.afterRecording();
-    await setAudioModeAsync({ allowsRecording: false });
+    // This would stop a dictation that she has begun meanwhile.
+    if (!take.current) await setAudioModeAsync({ allowsRecording: false });
   }
+  const stop = () => finish({ released: false });
 
-  const stopByItself = useEffectEvent(() => stop().catch(showProblem));
+  const stopByItself = useEffectEvent((released = false) =>
+    finish({ released }).catch(showProblem),
+  );
+  // The microphone is never left on under a screen that doesn't show it.
+  useEffect(() => navigation.addListener('blur', () => stopByItself()), [navigation]);
+  // As the editor goes, a phone's recorder has closed its file and takes no more calls.
+  useEffect(() => () => void stopByItself(Platform.OS !== 'web'), []);
   useEffect(() => {
     if (!recording) return;
     const timer = setInterval(() => {
-      if (startedAt.current === null) return;
-      const seconds = Math.floor((Date.now() - startedAt.current) / 1000);
+      if (!take.current) return;
+      const seconds = Math.floor((Date.now() - take.current.startedAt) / 1000);
       if (seconds >= limits.recordingSeconds) void stopByItself();
       else
         setMeter({
@@ -73,10 +89,7 @@ export function useDictation(editor: EntryText) {
           level: Math.max(0, 1 - (recorder.getStatus().metering ?? SILENCE_DB) / SILENCE_DB),
         });
     }, METER_INTERVAL);
-    return () => {
-      clearInterval(timer);
-      void stopByItself();
-    };
+    return () => clearInterval(timer);
   }, [recording, recorder]);
 
   // Left alone, the recorder would pause now and start again, unasked, on her return.

@@ -90,7 +90,7 @@ export function createApi({ url, token, ...transport }: Connection) {
     options: AxiosRequestConfig,
   ) =>
     // axios sends the whole buffer behind a view, so the view is copied to one of its own size.
-    post<Reply>(path, Uint8Array.from(bytes).buffer, {
+    post<Reply>(path, new Uint8Array(bytes).buffer, {
       headers: { 'Content-Type': type },
       timeout: 10 * MINUTE,
       ...options,

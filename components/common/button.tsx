@@ -75,10 +75,10 @@ const styles = StyleSheet.create({
   small: {
     minHeight: layout.touch,
     minWidth: layout.touch,
-    paddingHorizontal: 10,
+    paddingHorizontal: 14,
     paddingVertical: space.xs,
     borderRadius: radii.control,
   },
-  grow: { flexGrow: 1, flexShrink: 1 },
+  grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 6 },
   words: { flexShrink: 1 },
 });

@@ -2,9 +2,11 @@ import { useRef } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useBeforeLeaving } from '@/hooks/use-before-leaving';
-import { confirmDanger } from '@/lib/feedback';
+import { useSubmit } from '@/hooks/use-submit';
+import { confirmDanger, wordProblem } from '@/lib/feedback';
 import { goBack } from '@/lib/navigation';
 import { Button } from './button';
+import { Notice } from './notice';
 import { Screen, type ScreenProps } from './screen';
 import { Text } from './text';
 
@@ -39,10 +41,11 @@ export function FormScreen<Input extends FieldValues, Output>({
       }),
   );
 
-  async function save(values: Output) {
+  const { submit, error } = useSubmit(form, async (values) => {
+    if (saved.current) return;
     saved.current = await onSave(values);
     if (saved.current) onSaved();
-  }
+  });
 
   return (
     <Screen
@@ -50,16 +53,13 @@ export function FormScreen<Input extends FieldValues, Output>({
       footer={
         <>
           {footer}
+          {error ? <Notice tone="danger" text={wordProblem(error)} /> : null}
           {Object.keys(errors).length > 0 && (
             <Text size="small" ink="danger" center>
               {t('form.check')}
             </Text>
           )}
-          <Button
-            edits
-            label={saveLabel ?? t('common.save')}
-            onPress={() => form.handleSubmit(save)()}
-          />
+          <Button edits label={saveLabel ?? t('common.save')} repeats onPress={submit} />
         </>
       }
     />

@@ -1,12 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, space } from '@/constants/theme';
 import { useWide } from '@/hooks/use-wide';
 import { useSession } from '@/lib/session/state';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
+import { Overlay } from './overlay';
 import { Heading } from './text';
 import { DOUBLE_TAP } from './touchable';
 
@@ -28,16 +29,9 @@ export function Sheet({ title, onClose, tall, footer, children }: Props) {
   // The second tap of a double tap lands on the backdrop of the sheet that the first one opened.
   const dismiss = () => performance.now() - openedAt > DOUBLE_TAP && onClose();
 
+  if (locked) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      visible={!locked}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.backdrop, wide && styles.centered, { paddingTop: top + space.xl }]}
@@ -80,7 +74,7 @@ export function Sheet({ title, onClose, tall, footer, children }: Props) {
           ) : null}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -23,6 +23,18 @@ export type TouchableProps = Omit<PressableProps, 'onPress' | 'style' | 'childre
 export const DOUBLE_TAP = 400;
 const BUSY_AFTER = 150;
 
+let lastTap = { control: {}, at: 0 };
+
+function isSecondTap(control: object, event: { detail?: number } = {}) {
+  const previous = lastTap;
+  lastTap = { control, at: performance.now() };
+  // A browser counts clicks on one spot, even when the first has put another screen there.
+  return (
+    (event.detail ?? 0) > 1 ||
+    (previous.control === control && lastTap.at - previous.at < DOUBLE_TAP)
+  );
+}
+
 /** Every control is one of these: it acts once on a double tap, and shows any failure. */
 export function Touchable({
   onPress,
@@ -33,18 +45,17 @@ export function Touchable({
   role = 'button',
   ...props
 }: TouchableProps) {
-  const last = useRef({ at: -Infinity, running: false });
+  const running = useRef(false);
   const [busy, setBusy] = useState(false);
 
-  async function press() {
-    const at = performance.now();
-    if (!repeats && (last.current.running || at - last.current.at < DOUBLE_TAP)) return;
-    if (edits && !mayEdit()) return;
-    last.current = { at, running: true };
+  async function press(event?: { nativeEvent?: object }) {
+    const repeated = isSecondTap(running, event?.nativeEvent) || running.current;
+    if ((repeated && !repeats) || (edits && !mayEdit())) return;
+    running.current = true;
     const timer = setTimeout(() => setBusy(true), BUSY_AFTER);
     await (async () => onPress())().catch(showProblem);
     clearTimeout(timer);
-    last.current.running = false;
+    running.current = false;
     setBusy(false);
   }
 

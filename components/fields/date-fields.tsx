@@ -1,5 +1,6 @@
 import { useController, type FieldValues } from 'react-hook-form';
-import type { Day } from '@/domain/time/days';
+import { yearOf, type Day } from '@/domain/time/days';
+import { useToday } from '@/hooks/use-now';
 import { useWords } from '@/hooks/use-words';
 import { clockTime } from '@/lib/i18n/formats';
 import { DayPicker, TimePicker } from './date-pickers';
@@ -13,11 +14,12 @@ export function DayField({
   ...labelled
 }: LabelProps & { value: Day; onChange(day: Day): void }) {
   const { format } = useWords();
+  const thisYear = yearOf(value) === yearOf(useToday());
   return (
     <PickerField
       {...labelled}
       icon="calendar-outline"
-      shown={format.day(value, 'weekday')}
+      shown={format.day(value, thisYear ? 'weekday' : 'short')}
       picker={(close) => (
         <DayPicker title={labelled.label} value={value} onChange={onChange} onClose={close} />
       )}

@@ -12,10 +12,11 @@ import { HeldButton, PaidButton } from '../meetings/mark-buttons';
 import { MeetingRow } from '../meetings/meeting-row';
 import { NextMeetingCard } from './next-meeting-card';
 
-function QuickActions({ meeting }: { meeting: Meeting }) {
+function DayRow({ meeting, people }: { meeting: Meeting; people: Today['people'] }) {
   const { t } = useTranslation();
+  if (meeting.status === 'cancelled') return <MeetingRow meeting={meeting} people={people} />;
   const [charge, ...others] = payableCharges(meeting);
-  return (
+  const marks = (
     <>
       <HeldButton grow meeting={meeting} />
       {others.length > 0 ? (
@@ -30,14 +31,17 @@ function QuickActions({ meeting }: { meeting: Meeting }) {
       ) : (
         charge && <PaidButton grow charge={charge} />
       )}
-      <IconButton
-        tone="sand"
-        icon="create-outline"
-        label={t('home.note')}
-        onPress={() => openJournalOf(meeting)}
-      />
     </>
   );
+  const note = (
+    <IconButton
+      tone="sand"
+      icon="create-outline"
+      label={t('home.note')}
+      onPress={() => openJournalOf(meeting)}
+    />
+  );
+  return <MeetingRow meeting={meeting} people={people} actions={marks} corner={note} />;
 }
 
 export function DayList({ today: { next, meetings, people, timeOff } }: { today: Today }) {
@@ -56,12 +60,7 @@ export function DayList({ today: { next, meetings, people, timeOff } }: { today:
         </EmptyState>
       )}
       {meetings.map((meeting) => (
-        <MeetingRow
-          key={meeting.id}
-          meeting={meeting}
-          people={people}
-          actions={meeting.status !== 'cancelled' && <QuickActions meeting={meeting} />}
-        />
+        <DayRow key={meeting.id} meeting={meeting} people={people} />
       ))}
     </>
   );

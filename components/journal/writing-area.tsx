@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import { useStore } from 'zustand';
@@ -11,6 +12,8 @@ import { copyText } from '@/lib/system';
 import { Button } from '../common/button';
 import { Notice } from '../common/notice';
 
+const RETRY_INTERVAL = 30_000;
+
 export function SaveStatus({ editor }: { editor: EntryText }) {
   const { t } = useTranslation();
   const status = useStore(editor.state, (state) => state.status);
@@ -20,6 +23,10 @@ export function SaveStatus({ editor }: { editor: EntryText }) {
 export function SaveFailure({ editor }: { editor: EntryText }) {
   const { t } = useTranslation();
   const failed = useStore(editor.state, ({ status }) => status === 'failed');
+  useEffect(() => {
+    const timer = failed ? setInterval(() => editor.flush(), RETRY_INTERVAL) : undefined;
+    return () => clearInterval(timer);
+  }, [editor, failed]);
   useBeforeLeaving(
     failed,
     async () =>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { meetingIcons } from '@/constants/meeting-types';
-import { colors, radii, space } from '@/constants/theme';
+import { colors, layout, radii, space } from '@/constants/theme';
 import { endOf } from '@/domain/calendar/meetings';
 import type { Meeting } from '@/domain/records';
 import { useWords } from '@/hooks/use-words';
@@ -20,9 +20,11 @@ type Props = {
   /** In one client's list the date says more than the name. */
   byDate?: boolean;
   actions?: ReactNode;
+  /** A control in place of the type's icon. */
+  corner?: ReactNode;
 };
 
-export function MeetingRow({ meeting, people, byDate, actions }: Props) {
+export function MeetingRow({ meeting, people, byDate, actions, corner }: Props) {
   const { format, name } = useWords();
   const struck = meeting.status === 'cancelled';
   return (
@@ -31,7 +33,10 @@ export function MeetingRow({ meeting, people, byDate, actions }: Props) {
       aria-label={`${format.time(meeting.start)} ${name.meeting(meeting, people)}`}
       style={styles.card}
     >
-      <Touchable onPress={() => openMeeting(meeting)} style={styles.main}>
+      <Touchable
+        onPress={() => openMeeting(meeting)}
+        style={[styles.main, Boolean(corner) && styles.besideCorner]}
+      >
         <Column gap="none" style={styles.time}>
           <Text size="strong" ink="navy" struck={struck}>
             {format.time(meeting.start)}
@@ -49,13 +54,10 @@ export function MeetingRow({ meeting, people, byDate, actions }: Props) {
             {!(actions && meeting.status === 'held') && <StatusChip meeting={meeting} />}
           </Row>
         </Column>
-        <Icon name={meetingIcons[meeting.type]} size={20} ink="muted" />
+        {!corner && <Icon name={meetingIcons[meeting.type]} size={20} ink="muted" />}
       </Touchable>
-      {actions ? (
-        <Row gap="xs" style={styles.actions}>
-          {actions}
-        </Row>
-      ) : null}
+      {corner ? <View style={styles.corner}>{corner}</View> : null}
+      {actions ? <Row style={styles.actions}>{actions}</Row> : null}
     </View>
   );
 }
@@ -63,6 +65,8 @@ export function MeetingRow({ meeting, people, byDate, actions }: Props) {
 const styles = StyleSheet.create({
   card: { borderRadius: radii.card, backgroundColor: colors.card },
   main: { flexDirection: 'row', gap: space.m, padding: 14, borderRadius: radii.card },
+  besideCorner: { paddingRight: layout.touch + space.l },
+  corner: { position: 'absolute', top: space.m, right: 10 },
   time: { minWidth: 44 },
   actions: { paddingHorizontal: 10, paddingBottom: 10, marginTop: -space.xs },
 });

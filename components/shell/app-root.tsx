@@ -61,7 +61,7 @@ function Gate() {
   return (
     <>
       {/* Screens stay mounted behind the lock, so a half-filled form is still there after it. */}
-      <View style={locked ? styles.hidden : styles.fill}>
+      <View collapsable={false} aria-hidden={locked} style={locked ? styles.hidden : styles.fill}>
         {(practice || !locked) && <Routes />}
       </View>
       {locked ? <LockScreen /> : <ToastHost />}
@@ -99,5 +99,9 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   centered: { flex: 1, justifyContent: 'center' },
   fill: { flex: 1 },
-  hidden: { display: 'none' },
+  // On iOS, `display: 'none'` would destroy the native screens.
+  hidden: Platform.select({
+    web: { display: 'none' },
+    default: { ...StyleSheet.absoluteFillObject, opacity: 0, pointerEvents: 'none' },
+  }),
 });

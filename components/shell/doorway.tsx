@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/constants/theme';
 import { Column } from '../common/layout';
 import { Text } from '../common/text';
@@ -9,8 +10,13 @@ type Props = { title: string; text: string; children: ReactNode };
 
 /** The frame of every screen that stands before the practice. */
 export function Doorway({ title, text, children }: Props) {
+  const { bottom } = useSafeAreaInsets();
   return (
-    <ScrollView role="main" keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+    <ScrollView
+      role="main"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.page, { paddingBottom: space.xl + bottom }]}
+    >
       <Column gap="s" style={styles.greeting}>
         <BrandMark size={80} />
         <Text size="title" role="heading" aria-level={1} center>

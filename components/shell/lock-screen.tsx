@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useServices } from '@/hooks/use-practice';
 import { wordProblem } from '@/lib/feedback';
 import { vault } from '@/lib/keys/vault';
@@ -18,8 +19,12 @@ export function LockScreen() {
   const open = () =>
     unlock(services, vault.usesPasscode ? passcode : t('lock.prompt')).catch(setError);
 
-  const promptAtOnce = useEffectEvent(() => !vault.usesPasscode && open());
-  useEffect(() => void promptAtOnce(), []);
+  const promptAtOnce = useEffectEvent(() => {
+    if (vault.usesPasscode) return;
+    Keyboard.dismiss();
+    void open();
+  });
+  useEffect(() => promptAtOnce(), []);
 
   return (
     <Doorway title={t('lock.locked')} text={t('lock.lockedText')}>

@@ -1,3 +1,4 @@
+import { Refusal } from '@/domain/actions';
 import { blankEntry } from '@/domain/actions/entries';
 import { ApiError } from '@/domain/api/errors';
 import { MINUTE } from '@/domain/time/days';
@@ -41,20 +42,28 @@ export async function discardRecording(
 const readWaiting = async ({ db }: Device) =>
   (await db.read((reader) => readLocals(reader, 'recordings'))).recordings;
 
-async function transcribe(
-  device: Device,
-  services: Services,
-  { id, entryId, owner, mimeType, language }: Recording,
-) {
-  const erased = !(await device.db.read((reader) =>
-    blankEntry(workspaceOf(reader), entryId, owner),
-  ));
-  const text = erased
-    ? ''
-    : await services.transcribe({ bytes: await device.files.read(id), mimeType, language });
+/** Null once the client is erased. If their card was discarded unsent, the words become her own note. */
+const currentOwner = ({ db }: Device, { entryId, owner }: Recording) =>
+  db
+    .read((reader) => blankEntry(workspaceOf(reader), entryId, owner))
+    .then(
+      (entry) => entry && owner,
+      (error: unknown) =>
+        error instanceof Refusal
+          ? { ...owner, clientId: null, meeting: null }
+          : Promise.reject(error),
+    );
+
+async function transcribe(device: Device, services: Services, waiting: Recording) {
+  const { id, entryId, mimeType, language } = waiting;
+  const owner = await currentOwner(device, waiting);
+  if (!owner) return discardRecording(device, id);
+  const bytes = await device.files
+    .read(id)
+    .catch(() => Promise.reject(new ApiError('audio_unreadable')));
+  const text = await services.transcribe({ bytes, mimeType, language });
   if (!(await readWaiting(device)).some((recording) => recording.id === id)) return;
-  if (!text)
-    return erased ? discardRecording(device, id) : Promise.reject(new ApiError('text_empty'));
+  if (!text) throw new ApiError('text_empty');
 
   const inserted = await openEditors.find(entryId)?.insert(text);
   await discardRecording(

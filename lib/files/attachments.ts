@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { EntryOwner } from '@/domain/actions/entries';
 import { ApiError } from '@/domain/api/errors';
 import { checkFileSize, fileTypeOf } from '@/domain/attachments';
@@ -122,7 +123,11 @@ export async function removeOrphanFiles({ db, files }: Device) {
         .selectFrom('files')
         .leftJoin('records', 'records.id', 'files.id')
         .select('files.id')
-        .where('records.at', 'is', null),
+        .where('records.at', 'is', null)
+        // A queued attachment can be out of sight for now, behind an item that was refused.
+        .where(
+          sql<boolean>`(records.id is not null or not exists (select 1 from outbox where instr(rowIds, files.id)))`,
+        ),
     ),
   );
   for (const { id } of orphans) {

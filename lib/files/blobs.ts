@@ -24,22 +24,18 @@ export const diskBlobs: Blobs = {
   remove: async (id) => remove(new File(folder(), id)),
 };
 
-function removeIfAllowed(entries: () => (File | Directory)[]) {
-  try {
-    entries().forEach(remove);
-  } catch {
-    // The system keeps some of its own entries here out of the app's reach.
-  }
-}
-
 /** Pickers, the PDF view and the recorder work on plain files, which a crash would leave behind. */
 export function clearPlainCopies() {
-  for (const entry of Paths.cache.list()) {
+  const folders = [Paths.cache];
+  if (Platform.OS === 'ios') folders.push(new Directory(Paths.document.parentDirectory, 'tmp'));
+  for (const entry of folders.flatMap((each) => (each.exists ? each.list() : []))) {
     const isAppFont = entry.name.startsWith('ExponentAsset-');
-    if (!isAppFont) removeIfAllowed(() => [entry]);
+    try {
+      if (!isAppFont) remove(entry);
+    } catch {
+      // The system keeps some of its own entries here out of the app's reach.
+    }
   }
-  if (Platform.OS === 'ios')
-    removeIfAllowed(() => new Directory(Paths.document.parentDirectory, 'tmp').list());
 }
 
 export async function eraseFiles() {
@@ -49,11 +45,11 @@ export async function eraseFiles() {
   await Image.clearDiskCache();
 }
 
+export const discardFile = (uri: string) => remove(new File(uri));
+
 /** Reads a plain temporary file and deletes it. */
-export async function takeBytes(uri: string): Promise<Uint8Array> {
-  const file = new File(uri);
-  return file.bytes().finally(() => remove(file));
-}
+export const takeBytes = async (uri: string): Promise<Uint8Array> =>
+  new File(uri).bytes().finally(() => discardFile(uri));
 
 /** A plain temporary file, for a module that can't be given bytes. */
 export function lendAsFile(bytes: Uint8Array, mimeType: string) {

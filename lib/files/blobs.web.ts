@@ -28,11 +28,13 @@ export function clearPlainCopies() {}
 
 export async function takeBytes(uri: string) {
   const bytes = new Uint8Array(await (await fetch(uri)).arrayBuffer());
-  URL.revokeObjectURL(uri);
+  discardFile(uri);
   return bytes;
 }
 
 export function lendAsFile(bytes: Uint8Array, mimeType: string) {
   const uri = URL.createObjectURL(new Blob([bytes as Uint8Array<ArrayBuffer>], { type: mimeType }));
-  return { uri, release: () => URL.revokeObjectURL(uri) };
+  return { uri, release: () => discardFile(uri) };
 }
+
+export const discardFile = (uri: string) => URL.revokeObjectURL(uri);

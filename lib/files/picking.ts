@@ -4,8 +4,10 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { ApiError } from '@/domain/api/errors';
 import { fileTypeOf } from '@/domain/attachments';
 import { limits } from '@/domain/limits';
@@ -34,7 +36,13 @@ export async function pickFiles(source: (typeof fileSources)[number]): Promise<P
       return photosOf(await launchCameraAsync({ mediaTypes: 'images' }));
     case 'library':
       return photosOf(
-        await launchImageLibraryAsync({ mediaTypes: 'images', allowsMultipleSelection: true }),
+        await launchImageLibraryAsync({
+          mediaTypes: 'images',
+          allowsMultipleSelection: true,
+          // Otherwise iOS hands over RAW and 10-bit HEIC as they are, and they would be refused.
+          preferredAssetRepresentationMode:
+            UIImagePickerPreferredAssetRepresentationMode.Compatible,
+        }),
       );
     case 'files':
       return (
@@ -43,6 +51,8 @@ export async function pickFiles(source: (typeof fileSources)[number]): Promise<P
             type: ['application/pdf', 'image/*'],
             multiple: true,
             base64: false,
+            // iOS has made a copy already, which a second one would leave behind.
+            copyToCacheDirectory: Platform.OS !== 'ios',
           })
         ).assets ?? []
       );
@@ -52,13 +62,18 @@ export async function pickFiles(source: (typeof fileSources)[number]): Promise<P
 /** Encoding the pixels afresh turns a photo upright and leaves its location and other tags behind. */
 async function recompress(uri: string) {
   const context = ImageManipulator.manipulate(uri);
-  let image = await context.renderAsync();
-  if (Math.max(image.width, image.height) > LONGEST_SIDE) {
-    image = await context
-      .resize(image.width > image.height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE })
-      .renderAsync();
-  }
-  return takeBytes((await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })).uri);
+  const original = await context.renderAsync();
+  const { width, height } = original;
+  const image =
+    Math.max(width, height) > LONGEST_SIDE
+      ? await context
+          .resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE })
+          .renderAsync()
+      : original;
+  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+  // Each holds a whole bitmap, and a dozen photos would use up the memory before it is collected.
+  for (const holder of new Set([original, image, context])) holder.release();
+  return takeBytes(saved.uri);
 }
 
 export async function prepareFile({ name, uri, size = 0 }: PickedFile): Promise<NamedFile> {

@@ -63,7 +63,7 @@ export class EntryText {
     this.typingTimer ??= setTimeout(() => this.flush(), WHILE_TYPING);
   }
 
-  /** Puts dictated words at the cursor and saves. False if they don't fit. */
+  /** Puts dictated words at the cursor and saves. False, with the text as it was, if they can't be kept. */
   async insert(words: string) {
     const at = this.selection?.end ?? this.text.length;
     const [before, after] = [this.text.slice(0, at), this.text.slice(at)];
@@ -72,8 +72,9 @@ export class EntryText {
     if (text.length > limits.entryText) return false;
     this.type(text);
     this.selection = { start: head.length, end: head.length };
-    await this.flush();
-    return true;
+    if (await this.flush()) return true;
+    if (this.text === text) this.type(before + after);
+    return false;
   }
 
   /** Resolves to whether the text is now stored. */

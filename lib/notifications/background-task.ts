@@ -12,7 +12,9 @@ const TASK = 'kreslo-sync';
 export function syncInBackground(services: Services) {
   defineTask(TASK, async () => {
     try {
-      await boot(services);
+      // Starting again would throw away a sign-in form that is waiting for its code.
+      const { starting, obstacle } = useSession.getState();
+      if (starting || obstacle) await boot(services);
       const { practice } = useSession.getState();
       if (practice && !practice.demo) {
         await pull(practice.device);

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import { i18n } from '../i18n';
 
 /** Carries no name, contact or message: it shows on a locked screen. */
@@ -26,6 +27,7 @@ Notifications.setNotificationHandler({
 
 // Android 13 shows no permission prompt until the app has a channel.
 const createChannel = () =>
+  Platform.OS === 'android' &&
   Notifications.setNotificationChannelAsync(channelId, {
     name: i18n.t('notifications.channel'),
     importance: Notifications.AndroidImportance.DEFAULT,
@@ -36,12 +38,26 @@ async function post(notices: (Notice & { at?: number })[]) {
   await createChannel();
   for (const { title, body, path, at } of notices) {
     await Notifications.scheduleNotificationAsync({
-      content: { title, body, data: { path } },
-      trigger: at
-        ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId }
-        : { channelId },
+      content: { title, body, sound: 'default', data: { path } },
+      // iOS refuses a time that has just passed.
+      trigger:
+        at && at > Date.now()
+          ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId }
+          : { channelId },
     });
   }
+}
+
+let queue = Promise.resolve();
+
+/** One at a time: two that overlapped would both cancel first, and then both add their own. */
+function replaceScheduled(notices: (Notice & { at: number })[]) {
+  const done = queue.then(async () => {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await post(notices);
+  });
+  queue = done.catch(() => {});
+  return done;
 }
 
 export const notifier: Notifier = {
@@ -52,10 +68,7 @@ export const notifier: Notifier = {
 
   show: (notice) => post([notice]),
 
-  async schedule(notices) {
-    await Notifications.cancelAllScheduledNotificationsAsync();
-    await post(notices);
-  },
+  schedule: replaceScheduled,
 
   onOpen(open) {
     const follow = (response: Notifications.NotificationResponse | null) => {
@@ -69,7 +82,7 @@ export const notifier: Notifier = {
   },
 
   async clear() {
-    await Notifications.cancelAllScheduledNotificationsAsync();
+    await replaceScheduled([]);
     await Notifications.dismissAllNotificationsAsync();
   },
 };

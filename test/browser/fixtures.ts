@@ -18,6 +18,7 @@ const phone = {
 
 export const test = base.extend({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, provide) => {
       const server = await startTestServer(
         { INQUIRIES_PER_IP_HOUR: '1000' },

@@ -2,12 +2,12 @@
 import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
 import { seedPractice } from '@/dev/seed';
+import { chromiumOptions } from '@/scripts/chromium';
+import { startTestServer } from '../support/server';
 import { MORNING, shiftClock } from './clock';
 import exportApp, { DEV_WEB_DIR } from './export-app';
 import { Kreslo } from './kreslo';
 import { tour, wordsOf } from './tour';
-import { startTestServer } from '../support/server';
-import { chromiumOptions } from '@/scripts/chromium';
 
 const EMAIL = 'maria@example.org';
 const heights = { 320: 640, 390: 844, 1280: 800 };

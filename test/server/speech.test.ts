@@ -2,7 +2,7 @@ import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vit
 import { DAY } from '@/domain/time/days';
 import { signIn, startTestServer } from '../support/server';
 import { outcomeOf } from './support/practice';
-import { SPEECH_KEY, SPEECH_MODEL, startSpeechServer } from './support/speech-server';
+import { SPEECH_KEY, SPEECH_MODEL, startSpeechServer } from '@/dev/stand-ins/speech-server';
 import { mediaBytes } from './support/stored';
 
 const say = (api, words, mimeType = 'audio/mp4') =>
@@ -56,7 +56,7 @@ describe.each([
 });
 
 test('with no speech server the app is told so', async () => {
-  const server = await startTestServer();
+  const server = await startTestServer({ SPEECH_URL: '' });
   onTestFinished(server.stop);
   const { api } = await signIn(server);
   expect((await api.about()).speech).toBe(false);
