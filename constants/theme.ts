@@ -38,6 +38,7 @@ export const typeScale = {
 export const layout = {
   touch: 44,
   icon: 24,
+  smallPhone: 360,
   /** From this width the tabs become a rail and lists sit beside their details. */
   wide: 900,
   rail: 208,

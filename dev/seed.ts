@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import type { Language } from '@/domain/records';
 import { DAY } from '@/domain/time/days';
 import { openAccount } from '@/server/accounts/sign-in-routes';
 import type { Context } from '@/server/context';
@@ -8,14 +9,19 @@ import { writeSealedFile } from '@/server/media/media-folder';
 import { changePractice } from '@/server/sync/practice-writer';
 
 /** Gives an address an editable copy of the demo practice, unless it already has an account. */
-export async function seedPractice(context: Context, email: string, timeZone: string) {
+export async function seedPractice(
+  context: Context,
+  email: string,
+  timeZone: string,
+  language: Language = 'ru',
+) {
   const existing = await context.accounts.findByEmail(email);
   if (existing) return existing;
 
-  const account = await openAccount(context, { email, language: 'ru', timeZone });
+  const account = await openAccount(context, { email, language, timeZone });
   const files = await readDemoFiles(context.parts.demoFilesDir);
   const practice = await demoPractice({
-    language: 'ru',
+    language,
     timeZone,
     slug: account.slug,
     now: context.now(),

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { present } from '@/domain/collections';
 import type { AnalysisKind } from '@/domain/records';
+import { useWide } from '@/hooks/use-wide';
 import { ask } from '@/lib/feedback';
 import type { EntryText } from '@/lib/journal/entry-text';
 import { useSyncStatus } from '@/lib/sync/background-work';
@@ -10,6 +11,7 @@ import { Button } from '../common/button';
 export function AnalyseButton({ entry, clientId }: { entry?: EntryText; clientId?: string }) {
   const { t } = useTranslation();
   const offline = useSyncStatus(({ connection }) => connection === 'offline');
+  const wide = useWide();
   const label = t('analysis.action');
 
   async function choose() {
@@ -35,7 +37,7 @@ export function AnalyseButton({ entry, clientId }: { entry?: EntryText; clientId
   return (
     <Button
       small
-      grow={Boolean(entry)}
+      grow={Boolean(entry) && !wide}
       tone="sand"
       icon="sparkles-outline"
       label={label}

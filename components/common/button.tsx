@@ -79,6 +79,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radii.control,
   },
-  grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 6 },
+  grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 10 },
   words: { flexShrink: 1 },
 });

@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { layout } from '@/constants/theme';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { Text } from './text';
@@ -7,6 +9,7 @@ type Props = { label: string; onStep(step: number): void; fill?: boolean };
 
 export function Stepper({ label, onStep, fill }: Props) {
   const { t } = useTranslation();
+  const cramped = useWindowDimensions().width < layout.smallPhone;
   return (
     <Row gap="none" fill={fill}>
       <IconButton
@@ -15,7 +18,7 @@ export function Stepper({ label, onStep, fill }: Props) {
         repeats
         onPress={() => onStep(-1)}
       />
-      <Text size="strong" fill center aria-live="polite">
+      <Text size={fill && cramped ? 'label' : 'strong'} fill center aria-live="polite">
         {label}
       </Text>
       <IconButton

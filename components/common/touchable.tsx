@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { mayEdit } from '@/lib/editing';
-import { showProblem } from '@/lib/feedback';
+import { showProblem, useFeedback } from '@/lib/feedback';
 
 export type TouchableProps = Omit<PressableProps, 'onPress' | 'style' | 'children'> & {
   onPress(): unknown;
@@ -52,7 +52,7 @@ export function Touchable({
     const repeated = isSecondTap(running, event?.nativeEvent) || running.current;
     if ((repeated && !repeats) || (edits && !mayEdit())) return;
     running.current = true;
-    const timer = setTimeout(() => setBusy(true), BUSY_AFTER);
+    const timer = setTimeout(() => setBusy(!useFeedback.getState().question), BUSY_AFTER);
     await (async () => onPress())().catch(showProblem);
     clearTimeout(timer);
     running.current = false;

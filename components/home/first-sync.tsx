@@ -1,20 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { useLiveDevice } from '@/hooks/use-live';
+import { useFirstSync } from '@/hooks/use-first-sync';
 import { usePractice } from '@/hooks/use-practice';
-import type { Reader } from '@/lib/db/database';
-import { readLocals } from '@/lib/db/locals';
 import { useSyncStatus } from '@/lib/sync/background-work';
 import { Bar } from '../common/bars';
 import { EmptyState } from '../common/empty-state';
 import { Card } from '../common/layout';
 
-const readBackfill = async (reader: Reader) => (await readLocals(reader, 'backfill')).backfill;
-
 export function FirstSync() {
   const { t } = useTranslation();
   const { pulled } = usePractice();
   const online = useSyncStatus(({ connection }) => connection === 'online');
-  const backfill = useLiveDevice(readBackfill).data;
+  const { share } = useFirstSync();
 
   if (!pulled) {
     return (
@@ -25,8 +21,7 @@ export function FirstSync() {
       />
     );
   }
-  if (!backfill?.left) return null;
-  const share = backfill.done / (backfill.done + backfill.left);
+  if (share === null) return null;
   return (
     <Card role="status">
       <Bar label={t('home.backfill')} value={`${Math.floor(share * 100)}%`} share={share} />

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { layout, space } from '@/constants/theme';
+import { useFirstSync } from '@/hooks/use-first-sync';
 import { useLive } from '@/hooks/use-live';
 import { useNow } from '@/hooks/use-now';
 import { usePractice } from '@/hooks/use-practice';
@@ -26,6 +27,7 @@ import { SyncBadge } from './sync-badge';
 function Overview() {
   const { t } = useWords();
   const inquiries = useNewInquiryCount();
+  const { finished } = useFirstSync();
   return (
     <>
       <Card gap="xs" style={styles.links}>
@@ -42,7 +44,7 @@ function Overview() {
         />
       </Card>
       <MonthCard />
-      <LooseEnds />
+      {finished && <LooseEnds />}
       <Offers />
     </>
   );

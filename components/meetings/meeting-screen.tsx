@@ -139,7 +139,7 @@ function Meeting({ detail }: { detail: MeetingDetail }) {
             onPress={() => copyText(reminderText(words, detail, timeZone))}
           />
         )}
-        {[...people.values()].map((client) => (
+        {present(meeting.clientIds.map((id) => people.get(id))).map((client) => (
           <ListRow
             key={client.id}
             icon="person-circle-outline"

@@ -1,25 +1,22 @@
 import { useState } from 'react';
-import { useLiveDevice } from '@/hooks/use-live';
+import { useFirstSync } from '@/hooks/use-first-sync';
 import { usePractice } from '@/hooks/use-practice';
 import { useWords } from '@/hooks/use-words';
-import { readLocals } from '@/lib/db/locals';
 import { showProblem } from '@/lib/feedback';
 import { Bar } from '../common/bars';
 import { Button } from '../common/button';
 import { Card } from '../common/layout';
 import { Notice } from '../common/notice';
 import { Screen } from '../common/screen';
-import { Text } from '../common/text';
-import { FirstSync } from '../home/first-sync';
+import { Hint, Text } from '../common/text';
 import { ConfirmByCode } from './confirm-by-code';
 
 const loadExport = () => import('@/lib/export/save-export');
 
 export function ExportScreen() {
   const { t, language } = useWords();
-  const { device, settings, pulled } = usePractice();
-  const loading =
-    Boolean(useLiveDevice(readLocals<'backfill'>, 'backfill').data?.backfill) || !pulled;
+  const { device, settings } = usePractice();
+  const { finished } = useFirstSync();
   const [stage, setStage] = useState<'unconfirmed' | 'ready' | 'saved' | number>('unconfirmed');
   const label = t('export.save');
 
@@ -34,7 +31,7 @@ export function ExportScreen() {
   }
 
   function step() {
-    if (loading) return <FirstSync />;
+    if (!finished) return <Hint>{t('export.wait')}</Hint>;
     if (stage === 'unconfirmed')
       return (
         <ConfirmByCode

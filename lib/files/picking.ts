@@ -13,7 +13,7 @@ import { fileTypeOf } from '@/domain/attachments';
 import { limits } from '@/domain/limits';
 import { Problem } from '../problems';
 import type { NamedFile } from './attachments';
-import { lendAsFile, takeBytes } from './blobs';
+import { discardFile, lendAsFile, takeBytes } from './blobs';
 
 export type PickedFile = { name: string; uri: string; size?: number };
 export const fileSources = ['camera', 'library', 'files'] as const;
@@ -77,7 +77,10 @@ async function recompress(uri: string) {
 }
 
 export async function prepareFile({ name, uri, size = 0 }: PickedFile): Promise<NamedFile> {
-  if (size > LARGEST_ORIGINAL) throw new ApiError('file_too_large');
+  if (size > LARGEST_ORIGINAL) {
+    discardFile(uri);
+    throw new ApiError('file_too_large');
+  }
   const bytes = await takeBytes(uri);
   const { kind, mime } = fileTypeOf(bytes);
   if (kind === 'pdf') return { name, bytes };

@@ -9,7 +9,6 @@ import exportApp, { DEV_WEB_DIR } from './export-app';
 import { Kreslo } from './kreslo';
 import { tour, wordsOf } from './tour';
 
-const EMAIL = 'maria@example.org';
 const heights = { 320: 640, 390: 844, 1280: 800 };
 const forReadme = ['390-ru-home', '390-ru-entry', '390-ru-money', '1280-ru-calendar-week'];
 
@@ -22,7 +21,7 @@ async function drawScreenshots() {
   const browser = await chromium.launch(chromiumOptions());
   try {
     server.clock.offset = Date.parse(MORNING) - Date.now();
-    await seedPractice(server.context, EMAIL, 'Europe/Moscow');
+
     for (const [width, height] of Object.entries(heights)) {
       for (const language of ['ru', 'en']) {
         const set = `${width}-${language}`;
@@ -35,7 +34,13 @@ async function drawScreenshots() {
         await shiftClock(context, server.clock.offset);
         const app = new Kreslo(await context.newPage(), server);
         await app.visit('/');
-        await app.signIn(EMAIL);
+        const { email } = await seedPractice(
+          server.context,
+          `maria.${language}@example.org`,
+          'Europe/Moscow',
+          language,
+        );
+        await app.signIn(email);
         await app.settings();
         await app.pick(wordsOf(language).languageName[language]);
         await app.press(wordsOf(language).common.back);
