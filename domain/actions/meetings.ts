@@ -110,7 +110,12 @@ export const meetingActions = [
 
   defineAction(
     'meeting.attend',
-    { target, clientId: field.id, absenceFee: field.kopecks.nullable() },
+    {
+      target,
+      clientId: field.id,
+      absenceFee: field.kopecks.nullable(),
+      refund: z.boolean().optional(),
+    },
     async (rows, { clientId, absenceFee, ...action }, { at }) => {
       const meeting = await resolveMeeting(rows, action.target);
       const share = meeting?.shares?.[clientId];
@@ -124,7 +129,10 @@ export const meetingActions = [
           absenceFee === null
             ? withoutKey(meeting.absences, clientId)
             : { ...meeting.absences, [clientId]: absenceFee },
-        payments: freesPlace ? withoutKey(meeting.payments, clientId) : meeting.payments,
+        payments:
+          freesPlace || (action.refund && isDirect(payment))
+            ? withoutKey(meeting.payments, clientId)
+            : meeting.payments,
         updatedAt: at,
       };
       rows.put('meeting', withinPayments(meeting, next));

@@ -40,7 +40,8 @@ const defaults = {
   analysisJobs: [] as AnalysisJob[],
   recordings: [] as Recording[],
   receipts: [] as (Receipt & { delivered: boolean })[],
-  newestInquiryAt: null as number | null,
+  /** Inquiries up to this moment need no notification. */
+  newestInquiryAt: 0,
   preferences: {} as Preferences,
 };
 
@@ -48,6 +49,7 @@ export type Preferences = Partial<{
   discreet: boolean;
   reminderMinutes: number;
   lockOffered: boolean;
+  notificationsOffered: boolean;
   dictationExplained: boolean;
   declinedTimeZone: string;
   looseEndsOpen: boolean;

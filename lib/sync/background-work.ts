@@ -104,13 +104,10 @@ export function startBackgroundWork(device: Device, services: Services, events: 
 
   return {
     syncNow,
-    nudge: {
-      pusher: pusher.nudge,
-      uploads: uploads.nudge,
-      analysis: analysis.nudge,
-      dictation: dictation.nudge,
-      receipts: receipts.nudge,
+    afterEdit() {
+      for (const each of [pusher, uploads, analysis]) each.nudge();
     },
+    afterRecording: dictation.nudge,
     stop() {
       for (const each of [puller, ...followers]) each.stop();
       for (const subscription of subscriptions) subscription.remove();
