@@ -45,7 +45,9 @@ async function mergeSave(tx: Transaction, item: Item, changes: Change[], accessU
     earlier.at <= at &&
     isWithinAccess(earlier, accessUntil) === isWithinAccess(item, accessUntil);
   const metConflict = earlier.rowIds.includes(conflictedCopyId(earlier.id));
-  if (!continues || metConflict || textHash(action.body) === earlier.action.baseHash) return false;
+  // A save over blank text makes no copy, so blank is the other text that it may have replaced.
+  const undoes = textHash(action.body) === earlier.action.baseHash || !action.body.trim();
+  if (!continues || metConflict || undoes) return false;
 
   // Another device may have reached the same text, and then the earlier save's base is gone.
   const reachedElsewhere = await tx.first(

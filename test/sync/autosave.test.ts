@@ -60,3 +60,16 @@ test('the same text from two devices is no conflict, and neither is going on fro
   await syncAll(phone, laptop);
   expect(await bodies(laptop)).toEqual(['Начало и конец']);
 });
+
+test.each(['начало', ''])('typing that ends back at "%s" syncs as it was shown', async (stored) => {
+  const { phone, laptop, type } = await openPracticeWithEntry();
+  await type(phone, 'другое');
+  await sync(phone);
+  await type(phone, stored);
+  await pushDue(phone);
+  await type(phone, 'начало и', { body: 'начало', version: 1 });
+  await type(phone, stored);
+  const shown = await all(phone, 'entry');
+  await syncAll(phone, laptop);
+  expect(await all(laptop, 'entry')).toEqual(shown);
+});
