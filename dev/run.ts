@@ -56,6 +56,8 @@ runEntry(async () => {
 
   const expo = spawnExpo(['start', 'dev', '--port', APP_PORT, lan ? '--lan' : '--localhost'], {
     EXPO_PUBLIC_DEV_API_URL: apiUrl,
+    // One bundle, so that every screen can be tried with the network off.
+    EXPO_NO_METRO_LAZY: '1',
   });
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => expo.kill());
 

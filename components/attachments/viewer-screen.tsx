@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Attachment } from '@/domain/records';
 import { useLive } from '@/hooks/use-live';
@@ -8,11 +8,11 @@ import { recordById } from '@/lib/db/records';
 import { readAttachment } from '@/lib/files/attachments';
 import { Loaded, LoadedScreen } from '../common/loaded';
 import { Notice } from '../common/notice';
+import { onDemand } from '../common/on-demand';
 import { Screen } from '../common/screen';
-import { Spinner } from '../common/spinner';
 import { ImageView } from './image-view';
 
-const PdfView = lazy(() => import('./pdf-view'));
+const PdfView = onDemand('pdf', () => import('./pdf-view'));
 
 function Viewer({ attachment }: { attachment: Attachment }) {
   const { t } = useTranslation();
@@ -31,11 +31,7 @@ function Viewer({ attachment }: { attachment: Attachment }) {
           if (attachment.kind === 'image')
             return <ImageView bytes={bytes} name={attachment.name} />;
           if (problem) return <Notice tone="danger" text={t(`pdfProblem.${problem}`)} />;
-          return (
-            <Suspense fallback={<Spinner />}>
-              <PdfView bytes={bytes} onProblem={setProblem} />
-            </Suspense>
-          );
+          return <PdfView bytes={bytes} onProblem={setProblem} />;
         }}
       </Loaded>
     </Screen>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, space } from '@/constants/theme';
 import { paymentStates } from '@/domain/money/charges';
@@ -13,6 +13,7 @@ import { Icon } from '../common/icon';
 import { Card, Column, Row, TwoColumns } from '../common/layout';
 import { ListRow } from '../common/list-row';
 import { Loaded } from '../common/loaded';
+import { onDemand } from '../common/on-demand';
 import { Screen } from '../common/screen';
 import { Stepper } from '../common/stepper';
 import { Text } from '../common/text';
@@ -21,7 +22,7 @@ import { DebtsCard } from './debts-card';
 import { MoneyFigure, MoneyLine } from './money-line';
 import { SpendingCards } from './spending-cards';
 
-const YearChart = lazy(() => import('./year-chart'));
+const YearChart = onDemand('chart', () => import('./year-chart'));
 
 function TotalsCard({
   money: { totals, earlierDebt },
@@ -133,13 +134,13 @@ export function MoneyScreen() {
             side={
               <>
                 <DebtsCard money={data} />
-                <Suspense>
-                  <YearChart
-                    last={withinLastYear ? current : month}
-                    chosen={month}
-                    onChoose={setMonth}
-                  />
-                </Suspense>
+
+                <YearChart
+                  last={withinLastYear ? current : month}
+                  chosen={month}
+                  onChoose={setMonth}
+                />
+
                 {tools}
               </>
             }
