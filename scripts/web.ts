@@ -93,7 +93,6 @@ export async function exportWebApp(project: string, outDir: string) {
     navigateFallbackDenylist: [/^\/api\//, /^\/p\//],
     inlineWorkboxRuntime: true,
     clientsClaim: true,
-    skipWaiting: true,
     sourcemap: false,
   });
 
