@@ -1,0 +1,2 @@
+export const getLocales = () => [{ languageCode: 'en' }];
+export const getCalendars = () => [{ timeZone: 'Europe/Moscow' }];

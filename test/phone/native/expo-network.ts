@@ -1,0 +1,3 @@
+import { listen } from '../support/phone';
+
+export const addNetworkStateListener = (listener) => listen('network', listener);
