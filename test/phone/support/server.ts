@@ -25,7 +25,7 @@ async function serve() {
   const stop = () => server.stop().finally(() => process.exit());
   process.once('disconnect', stop);
   // Ctrl-C reaches this process too, and the database must still be dropped as Jest goes.
-  process.on('SIGINT', () => {});
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
   process.send({ url: server.url, backstageUrl: backstage.url, clockOffset: server.clock.offset });
 }
 
