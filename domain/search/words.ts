@@ -8,14 +8,13 @@ export { fold };
 const LETTER = '0-9a-zß-öø-ɏͰ-ԯա-ևא-תؠ-يა-ჿぁ-ヿ一-鿿가-힣';
 export const WORD = new RegExp(`[${LETTER}]+(?:-[${LETTER}]+)*`, 'g');
 
-const wordsOf = (text: string) => unique(fold(text).match(WORD) ?? []);
+const wordsOf = (text: string): string[] => fold(text).match(WORD) ?? [];
 
-/** Each word of a text once. A hyphenated word is found whole and by its parts. */
+/** A hyphenated word is found whole and by its parts. */
 export function indexedWords(text: string) {
   const words = wordsOf(text);
-  return [...words, ...words.flatMap((word) => (word.includes('-') ? word.split('-') : []))].join(
-    ' ',
-  );
+  const parts = words.filter((word) => word.includes('-')).flatMap((word) => word.split('-'));
+  return words.concat(parts).join(' ');
 }
 
 // A shorter stem would begin too many unrelated words, so it is tried with each ending instead.
@@ -49,4 +48,4 @@ function termOf(typed: string): Term {
 }
 
 /** Quotes, stars and other punctuation in a query are never operators. */
-export const termsOf = (query: string) => wordsOf(query).slice(0, MOST_WORDS).map(termOf);
+export const termsOf = (query: string) => unique(wordsOf(query)).slice(0, MOST_WORDS).map(termOf);

@@ -22,6 +22,8 @@ export const durabilityPragmas = statements(
   // With the default journal, a browser that is killed while writing corrupts the file.
   'pragma journal_mode = wal',
   'pragma synchronous = full',
+  // An app is seldom closed cleanly, so the whole log is read again at each start.
+  'pragma wal_autocheckpoint = 100',
   'pragma temp_store = memory',
   'pragma secure_delete = on',
   'pragma cache_size = -8000',

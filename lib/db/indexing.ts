@@ -116,14 +116,11 @@ const shelves: Partial<Record<Kind, number>> = {
 const SEQS_A_DAY = 2 ** 27;
 const SEQS_A_SHELF = 2 ** 16 * SEQS_A_DAY;
 
-export function shelfOf(kind: Kind) {
-  const first = (shelves[kind] ?? 0) * SEQS_A_SHELF;
-  return { first, last: first + SEQS_A_SHELF - 1 };
-}
-
 /**
  * A row's place in the file: by kind, then by day. A month then lies in a few pages, and the
  * search index yields the newest matches first without sorting all of them.
  */
 export const seqFor = (kind: Kind, at: number | null, serial: number) =>
-  shelfOf(kind).first + Math.max(0, Math.floor((at ?? 0) / DAY)) * SEQS_A_DAY + serial;
+  (shelves[kind] ?? 0) * SEQS_A_SHELF +
+  Math.max(0, Math.floor((at ?? 0) / DAY)) * SEQS_A_DAY +
+  serial;

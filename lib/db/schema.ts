@@ -14,7 +14,13 @@ import type { Kind } from '@/domain/records';
 export type FailureCode = RefusalReason | ApiErrorCode;
 export type Retries = { attempts: number; retryAt: number; error: FailureCode | null };
 
-export type Tables = {
+export const searchKinds = ['client', 'inquiry', 'entry', 'attachment'] as const;
+export type SearchKind = (typeof searchKinds)[number];
+
+/** Each kind has its own index, or looking for a client would walk every note that has the word. */
+export const searchTableOf = (kind: SearchKind) => `search_${kind}` as const;
+
+export type Tables = Record<`search_${SearchKind}`, { rowid: number; words: string }> & {
   /** What the device shows: the server's rows with the Outbox replayed over them. */
   records: {
     seq: number;
@@ -27,7 +33,6 @@ export type Tables = {
   };
   labels: { label: string; at: number; seq: number };
   counters: { name: string; value: number };
-  search: { rowid: number; words: string };
   /** The server's copy of each row that the Outbox has changed. */
   shadows: { id: string; kind: Kind; existed: number; data: string | null };
   outbox: Retries & {
@@ -71,9 +76,11 @@ export const migrations: string[][] = [
       label text not null, at integer not null, seq integer not null, primary key (label, at, seq)
     ) strict, without rowid`,
     'create table counters (name text primary key, value integer not null) strict, without rowid',
-    `create virtual table search using fts5 (
-      words, content = '', contentless_delete = 1, detail = none, tokenize = "ascii tokenchars '-'"
-    )`,
+    ...['client', 'inquiry', 'entry', 'attachment'].map(
+      (kind) => `create virtual table search_${kind} using fts5 (
+        words, content = '', contentless_delete = 1, detail = none, tokenize = "ascii tokenchars '-'"
+      )`,
+    ),
     'create table shadows (id text primary key, kind text not null, existed integer not null, data text) strict',
     `create table outbox (
       seq integer primary key, id text not null unique, at integer not null, state text not null,

@@ -5,7 +5,7 @@ import { indexedWords } from '@/domain/search/words';
 import type { Transaction } from './database';
 import { counters, indexOf, seqFor } from './indexing';
 import { parseRow } from './records';
-import { listOf, query, type Tables } from './schema';
+import { listOf, query, searchKinds, searchTableOf, type SearchKind, type Tables } from './schema';
 
 /** A row with no revision is a local change. An `absent` one is taken away with no tombstone. */
 export type RowWrite = Row & { revision?: number; absent?: boolean };
@@ -48,7 +48,7 @@ export async function writeRows(tx: Transaction, writes: readonly RowWrite[]) {
   const { stored, lastSerial } = await readStored(tx, [...latest.keys()]);
   const records: Tables['records'][] = [];
   const labels: Tables['labels'][] = [];
-  const words: Tables['search'][] = [];
+  const texts: { kind: SearchKind; seq: number; text: string }[] = [];
   const counts = new Map<string, number>();
   const count = (name: string, step: number) =>
     counts.set(name, (counts.get(name) ?? 0) + step).get(name)!;
@@ -92,8 +92,11 @@ export async function writeRows(tx: Transaction, writes: readonly RowWrite[]) {
     for (const name of now.counted) count(name, 1);
 
     if (was.text === now.text) continue;
-    if (was.text) tx.run(query.deleteFrom('search').where('rowid', '=', asInteger(seq)));
-    if (now.text) words.push({ rowid: seq, words: indexedWords(now.text) });
+    if (was.text) {
+      const table = searchTableOf(old!.kind as SearchKind);
+      tx.run(query.deleteFrom(table).where('rowid', '=', asInteger(seq)));
+    }
+    if (now.text) texts.push({ kind: row.kind as SearchKind, seq, text: now.text });
   }
 
   insertAll(
@@ -111,14 +114,16 @@ export async function writeRows(tx: Transaction, writes: readonly RowWrite[]) {
     'on conflict (name) do update set value = value + excluded.value',
   );
   // FTS5 writes a new segment whenever a rowid falls, and after every statement of several rows.
-  for (const each of words.sort((a, b) => a.rowid - b.rowid)) insertAll(tx, 'search', [each]);
+  for (const { kind, seq, text } of texts.sort((a, b) => a.seq - b.seq))
+    insertAll(tx, searchTableOf(kind), [{ rowid: seq, words: indexedWords(text) }]);
   tx.changedRecords = true;
 }
 
 /** Drivers bind large numbers as floats, which FTS5 does not take for rowids. */
-export const asInteger = (value: number) => sql<number>`cast(${value} as integer)`;
+const asInteger = (value: number) => sql<number>`cast(${value} as integer)`;
 
 /** A deleted row's words stay in the index, unseen, until its segments are merged. */
 export function purgeDeletedWords(tx: Transaction) {
-  tx.run({ sql: "insert into search (search) values ('optimize')" });
+  for (const table of searchKinds.map(searchTableOf))
+    tx.run({ sql: `insert into ${table} (${table}) values ('optimize')` });
 }

@@ -6,14 +6,13 @@ import { rowOf, type Records } from '@/domain/records';
 import { snippetOf, type Snippet } from '@/domain/search/snippet';
 import { termsOf, type Term } from '@/domain/search/words';
 import type { Reader } from '../db/database';
-import { searchTextOf, shelfOf } from '../db/indexing';
+import { searchTextOf } from '../db/indexing';
 import { readRecords, recordsByIds } from '../db/records';
-import { query } from '../db/schema';
-import { asInteger } from '../db/write-rows';
+import { query, searchTableOf, type SearchKind } from '../db/schema';
 import { contextOfEntries } from './entries';
 
-export const searchKinds = ['client', 'inquiry', 'entry', 'attachment'] as const;
-export type SearchKind = (typeof searchKinds)[number];
+export { searchKinds, type SearchKind } from '../db/schema';
+
 export type Hit<K extends SearchKind = SearchKind> = {
   [Each in K]: { kind: Each; id: string; record: Records[Each]; snippet: Snippet };
 }[K];
@@ -36,13 +35,10 @@ async function byWords<K extends SearchKind>(
   count: number,
 ) {
   if (!terms.length) return [];
-  const { first, last } = shelfOf(kind);
   const newest = query
-    .selectFrom('search')
+    .selectFrom(searchTableOf(kind))
     .select('rowid')
-    .where(
-      sql<boolean>`search match ${matchOf(terms)} and rowid between ${asInteger(first)} and ${asInteger(last)}`,
-    )
+    .where(sql.table(searchTableOf(kind)), 'match', matchOf(terms))
     .orderBy('rowid', 'desc')
     .limit(count);
   const records = await readRecords(

@@ -59,7 +59,7 @@ test('erased words leave every table, the search index included', async () => {
   await write(phone, randomUUID(), { ...owner, clientId: null }, 'супервизия');
   await type(phone, RARE_WORD);
   await syncAll(phone, laptop);
-  expect(await tablesWithWord(laptop)).toEqual(['records', 'search_data']);
+  expect(await tablesWithWord(laptop)).toEqual(['records', 'search_entry_data']);
 
   await erase(phone, clientId);
   expect(await tablesWithWord(phone)).toEqual(['shadows']);

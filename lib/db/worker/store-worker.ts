@@ -41,7 +41,8 @@ const storeWorker = {
     driver = await openWasmDriver(module, 'kreslo.db');
     const [keyed] = await driver.run(statements(keyPragma(hexKey)));
     if (keyed?.ok !== 'ok') throw new NotEncrypted();
-    await driver.run(durabilityPragmas);
+    // A browser pays for each write to a file, so a first sync is much quicker with fewer pages.
+    await driver.run([...statements('pragma page_size = 8192'), ...durabilityPragmas]);
   },
 
   async openInMemory() {

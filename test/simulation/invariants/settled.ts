@@ -1,14 +1,18 @@
 import { deepStrictEqual, ok } from 'node:assert';
 import { conflictedCopyId, PAGE_ID, SETTINGS_ID } from '@/domain/ids';
 import { statements } from '@/lib/db/driver';
+import { searchKinds, searchTableOf } from '@/lib/db/schema';
 import { assertSameRows, isDeleted, live } from '../rows';
 import { wordsIn } from '../words';
+
+const foundIn = (table) => `
+  union all select 'found ' || coalesce(id, '?') from ${table} left join records on seq = ${table}.rowid
+    where ${table} match 'word* OR own* OR other*'`;
 
 const DERIVED = statements(`
   select label || ' ' || labels.at || ' ' || coalesce(id, '?') as fact from labels left join records using (seq)
   union all select name || ' ' || value from counters where name <> 'rows' and value <> 0
-  union all select 'found ' || coalesce(id, '?') from search left join records on seq = search.rowid
-    where search match 'word* OR own* OR other*'
+  ${searchKinds.map(searchTableOf).map(foundIn).join('')}
   order by fact`);
 
 export async function everyoneAgrees({ rows, phones }) {
