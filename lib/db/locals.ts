@@ -1,3 +1,4 @@
+import type { Action } from '@/domain/actions';
 import type { EntryOwner } from '@/domain/actions/entries';
 import type { User } from '@/domain/api/account';
 import type { ApiErrorCode } from '@/domain/api/errors';
@@ -39,6 +40,8 @@ const defaults = {
   about: null as About | null,
   analysisJobs: [] as AnalysisJob[],
   recordings: [] as Recording[],
+  /** Deletes whose undo has not lapsed. */
+  deletions: [] as { action: Action & { id: string }; at: number }[],
   receipts: [] as (Receipt & { delivered: boolean })[],
   /** Inquiries up to this moment need no notification. */
   newestInquiryAt: 0,

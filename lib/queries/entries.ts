@@ -91,10 +91,14 @@ export async function readJournal(reader: Reader, count: number, clientId?: stri
 }
 
 /** The entry that "Journal" opens for a meeting: the same id on any device, stored yet or not. */
-export async function entryIdFor(reader: Reader, meetingId: string) {
+export async function entryIdFor(reader: Reader, meetingId: string, clientIds?: string[]) {
   const rows = workspaceOf(reader);
   const linked = (await rows.linkedTo('entry', meetingId))
-    .filter(({ copyOf }) => !copyOf)
+    // A meeting handed to someone else still has the entry of the client it was booked for.
+    .filter(
+      ({ copyOf, clientId }) =>
+        !copyOf && (!clientId || !clientIds || clientIds.includes(clientId)),
+    )
     .sort((a, b) => a.createdAt - b.createdAt);
   if (linked[0]) return linked[0].id;
   for (let generation = 0; ; generation++) {
@@ -116,11 +120,15 @@ export const ownerOf = (
 export type EntryAddress = { id: string; client?: string; meeting?: string };
 export type OpenEntry = NonNullable<Awaited<ReturnType<typeof readEntry>>>;
 
-export async function readEntry(reader: Reader, address: EntryAddress) {
+export async function readEntry(
+  reader: Reader,
+  address: EntryAddress,
+  { evenIfDeleted = false } = {},
+) {
   if (!ID_PATTERN.test(address.id)) return null;
   const rows = workspaceOf(reader);
   const row = await rows.row(address.id);
-  if (row && (row.kind !== 'entry' || !row.data)) return null;
+  if (row && (row.kind !== 'entry' || !(row.data || evenIfDeleted))) return null;
   const entry = row?.data ?? null;
   const meeting = entry
     ? await recordById(reader, 'meeting', entry.meetingId)
@@ -135,6 +143,7 @@ export async function readEntry(reader: Reader, address: EntryAddress) {
     meeting,
     clientId,
     people,
+    deleted: row?.data === null,
     isSummary: clientId !== null && address.id === summaryId(clientId),
     copies: await rows.linkedTo('entry', address.id),
     drafts: (await rows.linkedTo('draft', address.id)).sort((a, b) => b.createdAt - a.createdAt),
