@@ -14,5 +14,7 @@ export function useBeforeLeaving(active: boolean, mayLeave: () => Promise<boolea
   }, [active]);
   usePreventRemove(active, async ({ data }) => {
     if (await mayLeave()) navigation.dispatch(data.action);
+    // A browser's own Back has already changed the address.
+    else if (Platform.OS === 'web' && data.action.type === 'RESET') history.forward();
   });
 }

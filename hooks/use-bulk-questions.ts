@@ -77,7 +77,11 @@ export function useBulkQuestions() {
           value: { ...way, meetings: own.map((change) => change.meeting) },
         });
       }
-      return ask({ title, text: t('scope.heldStay'), choices });
+      const reprices = ways.some(
+        ({ action }) => action.type === 'series.edit' && 'amount' in action.patch,
+      );
+      const text = present([t('scope.heldStay'), reprices && t('scope.paidStay')]).join(' ');
+      return ask({ title, text, choices });
     },
 
     /** Whether the money for cancelled meetings was returned. Undefined if she backs out. */

@@ -33,11 +33,13 @@ export function useEntryText({ id, entry, clientId, meeting }: OpenEntry) {
     const stopWatching = device.db.onChange(() => editor.refresh().catch(report));
     return () => {
       stopWatching();
-      const edited = editor.state.getState().status !== 'untouched';
+
       editor
         .flush()
         .then(forget)
-        .then(() => (edited ? dropIfEmpty(device, editor.id).then(work?.afterEdit) : undefined))
+        .then(() =>
+          editor.wasEmptiedHere ? dropIfEmpty(device, editor.id).then(work?.afterEdit) : undefined,
+        )
         .catch(report);
     };
   }, [device, editor, work]);

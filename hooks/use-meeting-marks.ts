@@ -1,5 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
-import { targetOf } from '@/domain/actions';
+import { targetOf, type Action } from '@/domain/actions';
+import { present } from '@/domain/collections';
 import { isDirect, type Charge } from '@/domain/money/charges';
 import type { Debt } from '@/domain/money/totals';
 import type { Meeting } from '@/domain/records';
@@ -33,7 +34,14 @@ export function useMeetingMarks() {
       void selectionAsync();
       return act(action, {
         text: paidOn ? t('meeting.paidUndone') : t('meeting.paidDone'),
-        undo: { ...action, paidOn },
+        undo: present<Action>([
+          { ...action, paidOn },
+          isDirect(payment) && {
+            type: 'receipt.mark',
+            incomes: [{ id: meeting.id, payer }],
+            issued: payment.receiptIssued,
+          },
+        ]),
       });
     },
 

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { create } from 'zustand';
 import { isWithinAccess, type Action } from '@/domain/actions';
 import { updateLocal, type Preferences } from './db/locals';
 import { ask, showProblem, showToast } from './feedback';
@@ -45,7 +44,7 @@ export function mayEdit({ evenWithoutAccess = false } = {}) {
 /** How screens change the practice. Resolves to false, having said why, if the change was not made. */
 export async function act(
   action: Action,
-  done?: { text: string; undo?: Action },
+  done?: { text: string; undo?: Action | Action[] },
 ): Promise<boolean> {
   const { practice } = useSession.getState();
   if (!practice || !mayEdit({ evenWithoutAccess: isWithinAccess({ at: Infinity, action }, 0) }))
@@ -59,24 +58,15 @@ export async function act(
   practice.work?.afterEdit();
   if (done) {
     const { text, undo } = done;
-    showToast({ text, action: undo && { label: i18n.t('common.undo'), run: () => act(undo) } });
+    showToast({
+      text,
+      action: undo && {
+        label: i18n.t('common.undo'),
+        run: () => Promise.all([undo].flat().map((step) => act(step))),
+      },
+    });
   }
   return true;
-}
-
-/** The ids that lists leave out while their deletion can still be undone. */
-export const useDeleting = create<{ ids: string[] }>(() => ({ ids: [] }));
-
-/** A delete can't be taken back once queued, so it is queued only when its undo has lapsed. */
-export function deleteWithUndo(action: Action & { id: string }, text: string) {
-  const show = () =>
-    useDeleting.setState(({ ids }) => ({ ids: ids.filter((id) => id !== action.id) }));
-  useDeleting.setState(({ ids }) => ({ ids: [...ids, action.id] }));
-  showToast({
-    text,
-    action: { label: i18n.t('common.undo'), run: show },
-    onLapse: async () => (await act(action)) || show(),
-  });
 }
 
 export const setPreferences = (changes: Preferences) =>

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import type { Meeting } from '@/domain/records';
 import { recordById } from './db/records';
+import { stopOfferingUndo } from './deleting';
 import { mayEdit } from './editing';
 import { entryIdFor } from './queries/entries';
 import { meetingKey } from './queries/meetings';
@@ -29,8 +30,10 @@ export const newEntry = (client?: string, id = randomUUID()) =>
 
 export async function openJournalOf(meeting: Meeting) {
   const { db } = useSession.getState().practice!.device;
+  // If she has just deleted this meeting's entry, she now wants a new one.
+  stopOfferingUndo();
   const { id, stored } = await db.read(async (reader) => {
-    const entryId = await entryIdFor(reader, meeting.id);
+    const entryId = await entryIdFor(reader, meeting.id, meeting.clientIds);
     return { id: entryId, stored: await recordById(reader, 'entry', entryId) };
   });
   if (stored || mayEdit())

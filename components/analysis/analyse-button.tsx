@@ -8,7 +8,15 @@ import type { EntryText } from '@/lib/journal/entry-text';
 import { useSyncStatus } from '@/lib/sync/background-work';
 import { Button } from '../common/button';
 
-export function AnalyseButton({ entry, clientId }: { entry?: EntryText; clientId?: string }) {
+export function AnalyseButton({
+  entry,
+  clientId,
+  forbidden,
+}: {
+  entry?: EntryText;
+  clientId: string | null;
+  forbidden: boolean;
+}) {
   const { t } = useTranslation();
   const offline = useSyncStatus(({ connection }) => connection === 'offline');
   const wide = useWide();
@@ -41,8 +49,8 @@ export function AnalyseButton({ entry, clientId }: { entry?: EntryText; clientId
       tone="sand"
       icon="sparkles-outline"
       label={label}
-      detail={offline ? t('analysis.offline') : undefined}
-      disabled={offline}
+      detail={forbidden ? t('analysis.forbidden') : offline ? t('analysis.offline') : undefined}
+      disabled={offline || forbidden}
       onPress={choose}
     />
   );

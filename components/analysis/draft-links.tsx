@@ -3,7 +3,7 @@ import type { Draft } from '@/domain/records';
 import { useLiveDevice } from '@/hooks/use-live';
 import { useWords } from '@/hooks/use-words';
 import { readLocals } from '@/lib/db/locals';
-import { useDeleting } from '@/lib/editing';
+import { useDeleting } from '@/lib/deleting';
 import { Folded } from '../common/folded';
 import { Card } from '../common/layout';
 import { ListRow } from '../common/list-row';

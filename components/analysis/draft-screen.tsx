@@ -1,20 +1,16 @@
-import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { colors, space } from '@/constants/theme';
 import { creditsOf } from '@/domain/api/account';
-import { draftSections, type Draft, type Entry } from '@/domain/records';
+import { draftSections, type Draft } from '@/domain/records';
 import { useLiveDevice } from '@/hooks/use-live';
 import { usePractice } from '@/hooks/use-practice';
-import { useWords, type Words } from '@/hooks/use-words';
+import { useWords } from '@/hooks/use-words';
 import { dismissJob } from '@/lib/analysis/jobs';
 import type { AnalysisJob } from '@/lib/db/locals';
-import { act, deleteWithUndo } from '@/lib/editing';
-import { showToast } from '@/lib/feedback';
-import { appendToEntry } from '@/lib/journal/append';
-import { openEditors } from '@/lib/journal/open-editors';
+import { deleteWithUndo } from '@/lib/deleting';
+import { act } from '@/lib/editing';
 import { goBack } from '@/lib/navigation';
 import { readAnalysis } from '@/lib/queries/analysis';
-import { ownerOf } from '@/lib/queries/entries';
 import { Button } from '../common/button';
 import { CardButton } from '../common/card-button';
 import { EmptyState } from '../common/empty-state';
@@ -26,29 +22,15 @@ import { Notice } from '../common/notice';
 import { Screen } from '../common/screen';
 import { Spinner } from '../common/spinner';
 import { Heading, Hint, Text } from '../common/text';
-
-const quoted = ({ t }: Words, quote: string) => t('common.quoted', { quote });
-
-/** The kept lines that the entry doesn't hold yet, under their headings. */
-function insertionOf(words: Words, { lines }: Draft, { body }: Entry) {
-  return draftSections
-    .flatMap((section) => {
-      const fresh = lines
-        .filter((line) => line.section === section && line.kept)
-        .map(({ text, quote }) => `— ${text} ${quoted(words, quote)}`)
-        .filter((line) => !body.includes(line));
-      return fresh.length ? [[`${words.t(`draftSection.${section}`)}:`, ...fresh].join('\n')] : [];
-    })
-    .join('\n\n');
-}
+import { InsertButton } from './insert-button';
 
 function DraftLines({ draft: { id, lines } }: { draft: Draft }) {
-  const words = useWords();
+  const { t } = useWords();
   return draftSections
     .filter((section) => lines.some((line) => line.section === section))
     .map((section) => (
       <Column key={section} gap="s">
-        <Heading>{words.t(`draftSection.${section}`)}</Heading>
+        <Heading>{t(`draftSection.${section}`)}</Heading>
         {lines.map(
           ({ text, quote, kept, ...line }, index) =>
             line.section === section && (
@@ -62,7 +44,7 @@ function DraftLines({ draft: { id, lines } }: { draft: Draft }) {
                   <Column gap="s" fill>
                     <Text struck={!kept}>{text}</Text>
                     <Column style={styles.quote}>
-                      <Hint>{quoted(words, quote)}</Hint>
+                      <Hint>{t('common.quoted', { quote })}</Hint>
                     </Column>
                   </Column>
                   <Icon name={kept ? 'checkbox' : 'square-outline'} />
@@ -100,21 +82,11 @@ function JobState({ job }: { job: AnalysisJob }) {
 }
 
 export function DraftScreen({ id }: { id: string }) {
-  const words = useWords();
-  const { t, name } = words;
-  const { device, work, user } = usePractice();
+  const { t, name } = useWords();
+  const { user } = usePractice();
 
-  async function insert(draft: Draft, entry: Entry) {
-    const text = insertionOf(words, draft, entry);
-    if (!text) return showToast({ text: t('analysis.nothingNew') });
-    await device.db.write((tx) => appendToEntry(tx, device, entry.id, ownerOf(entry), text));
-    work?.afterEdit();
-    if (openEditors.find(entry.id)) goBack();
-    else router.replace(`/entry/${entry.id}`);
-  }
-
-  function remove() {
-    deleteWithUndo({ type: 'draft.delete', id }, t('analysis.deleted'));
+  async function remove() {
+    await deleteWithUndo({ type: 'draft.delete', id }, t('analysis.deleted'));
     goBack();
   }
 
@@ -134,11 +106,7 @@ export function DraftScreen({ id }: { id: string }) {
               />
             )
           }
-          footer={
-            draft && (
-              <Button edits label={t('analysis.insert')} onPress={() => insert(draft, entry)} />
-            )
-          }
+          footer={draft && <InsertButton draft={draft} entry={entry} />}
         >
           {draft ? (
             <>

@@ -135,7 +135,9 @@ function Send({ kind, material }: { kind: AnalysisKind; material: Material }) {
             <Heading>{t('analysis.outgoing')}</Heading>
             <Hint>{t('analysis.sources', { sources: sources.join(', ') })}</Hint>
             <OutgoingText masked={masked} onHide={toggleWord} />
-            <Hint>{t('analysis.tapHint')}</Hint>
+            <Hint>
+              {t('analysis.tapHint')} {clients.length > 0 && t('analysis.remembered')}
+            </Hint>
           </Card>
           <HiddenWords words={hiddenWords} onToggle={toggleWord} />
         </>

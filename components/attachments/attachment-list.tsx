@@ -8,7 +8,7 @@ import { usePractice } from '@/hooks/use-practice';
 import { useWords } from '@/hooks/use-words';
 import type { Reader } from '@/lib/db/database';
 import { linkedTo, readRecords } from '@/lib/db/records';
-import { deleteWithUndo, useDeleting } from '@/lib/editing';
+import { deleteWithUndo, useDeleting } from '@/lib/deleting';
 import { readUploads, retryUpload } from '@/lib/files/attachments';
 import { useSyncStatus } from '@/lib/sync/background-work';
 import { IconButton } from '../common/icon-button';
@@ -19,9 +19,10 @@ type Upload = Awaited<ReturnType<typeof readUploads>>[number];
 const KILOBYTE = 1024;
 
 export function AttachmentRow({ attachment, upload }: { attachment: Attachment; upload?: Upload }) {
-  const { t, format } = useWords();
+  const { t, format, name: naming } = useWords();
   const { device, work } = usePractice();
-  const { id, kind, name, sizeBytes, storageKey } = attachment;
+  const { id, kind, sizeBytes, storageKey } = attachment;
+  const name = naming.file(attachment);
   const percent = useSyncStatus((status) =>
     status.upload?.id === id ? Math.round(status.upload.share * 100) : null,
   );

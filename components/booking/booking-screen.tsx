@@ -1,7 +1,9 @@
 import { useState } from 'react';
+import { Refusal } from '@/domain/actions';
 import { clientFromInquiry } from '@/domain/actions/inquiries';
 import { present } from '@/domain/collections';
-import { editsOf, rhythmOf } from '@/domain/forms/scoped-edits';
+import { receivedAfter, editsOf, rhythmOf } from '@/domain/forms/scoped-edits';
+import { isFromPackage } from '@/domain/money/charges';
 import type { Booking } from '@/domain/records';
 import { day as dayField } from '@/domain/records/fields';
 import { HOUR, plusDays } from '@/domain/time/days';
@@ -12,6 +14,7 @@ import { useNow } from '@/hooks/use-now';
 import { usePractice, useTimeZone } from '@/hooks/use-practice';
 import { useWords } from '@/hooks/use-words';
 import { act } from '@/lib/editing';
+import { ask } from '@/lib/feedback';
 import type { NewMeeting } from '@/lib/navigation';
 import { readMeeting, type MeetingDetail } from '@/lib/queries/calendar';
 import { readInquiry } from '@/lib/queries/inquiries';
@@ -45,7 +48,6 @@ function Fresh(params: NewMeeting) {
   return (
     <MeetingForm
       {...useCreate()}
-      suggests
       values={formValues(
         blankPlan('client', present([params.client])),
         useProposedTime(params),
@@ -62,7 +64,6 @@ function AWeekLater({ meeting }: MeetingDetail) {
   return (
     <MeetingForm
       {...useCreate()}
-      suggests
       values={formValues(meeting, { day: plusDays(day, 7), minutes }, null, format)}
     />
   );
@@ -78,12 +79,25 @@ function Edit(detail: MeetingDetail) {
 
   async function save(booking: Booking) {
     const way = await chooseScope(t('booking.scope'), meeting, editsOf(meeting, series, booking));
-    return way !== undefined && act(way.action);
+    if (!way) return false;
+    const before = receivedAfter(meeting, meeting);
+    const after = way.scope === 'this' ? receivedAfter(meeting, booking.plan) : before;
+    if (after.from !== before.from) throw new Refusal('payment_in_the_way');
+    const [was, now] = [before.amount, after.amount].map(format.money);
+    const agreed =
+      was === now ||
+      (await ask({
+        title: t('booking.paidTitle', { was }),
+        text: t('booking.paidText', { was }),
+        choices: [{ label: t('booking.paidConfirm', { now }), value: true }],
+      }));
+    return Boolean(agreed) && act(way.action);
   }
 
   return (
     <MeetingForm
       title={t('booking.edit')}
+      subtitle={Object.values(meeting.payments).some(isFromPackage) && t('booking.fromPackage')}
       own={{ id: meeting.id, inSeries: rhythm !== null }}
       values={formValues(meeting, wallTime(meeting.start, timeZone), rhythm, format)}
       onSave={save}
@@ -94,26 +108,20 @@ function Edit(detail: MeetingDetail) {
 function FromInquiry({ id, ...params }: NewMeeting & { id: string }) {
   const { t, format } = useWords();
   const when = useProposedTime(params);
-  const existingClientId = params.client ?? null;
   return (
     <LoadedScreen live={useLive(readInquiry, id)}>
-      {({ inquiry }) => {
-        const newcomer = existingClientId
-          ? undefined
-          : clientFromInquiry(inquiry, inquiry.receivedAt);
+      {({ inquiry, client }) => {
+        const existing = client?.id === params.client ? client : null;
+        const inquirer = existing ?? clientFromInquiry(inquiry, inquiry.receivedAt);
         return (
           <MeetingForm
-            suggests
             title={t('booking.first')}
-            subtitle={newcomer && t('booking.firstHint')}
-            newcomer={newcomer}
-            values={formValues(
-              blankPlan('client', present([existingClientId, newcomer?.id])),
-              when,
-              null,
-              format,
-            )}
-            onSave={(booking) => act({ type: 'inquiry.convert', id, existingClientId, booking })}
+            subtitle={existing ? undefined : t('booking.firstHint')}
+            inquirer={inquirer}
+            values={formValues(blankPlan('client', [inquirer.id]), when, null, format)}
+            onSave={(booking) =>
+              act({ type: 'inquiry.convert', id, existingClientId: existing?.id ?? null, booking })
+            }
           />
         );
       }}

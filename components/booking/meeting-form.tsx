@@ -19,25 +19,24 @@ import { useLastPlan } from './use-last-plan';
 
 type Props = {
   title: string;
-  subtitle?: string;
+  subtitle?: string | false;
   values: Values;
   /** The meeting being edited. */
   own?: { id: string; inSeries: boolean };
-  /** A client who will exist only once this is saved. */
-  newcomer?: Client;
-  suggests?: boolean;
+  /** The inquirer whose first meeting this is. */
+  inquirer?: Client;
   onSave(booking: Booking): Promise<boolean>;
 };
 
-export function MeetingForm({ values, own, newcomer, suggests = false, ...screen }: Props) {
+export function MeetingForm({ values, own, inquirer, ...screen }: Props) {
   const { t } = useWords();
   const schema = meetingForm(useTimeZone());
   const form = useSchemaForm(schema, values);
   const { control } = form;
   const typed = useWatch({ control }) as Values;
-  useLastPlan(form, suggests);
+  useLastPlan(form, Boolean(own));
 
-  const people = usePeople(typed.clientIds, newcomer);
+  const people = usePeople(typed.clientIds, inquirer);
   // When the meeting is, read apart from the fields that may still be unfinished.
   const timing = schema.safeParse({
     ...typed,
@@ -74,8 +73,8 @@ export function MeetingForm({ values, own, newcomer, suggests = false, ...screen
         control={control}
         name="clientIds"
         label={typed.type === 'client' ? t('booking.client') : t('booking.participants')}
-        oneAtATime={typed.type === 'client'}
-        newcomer={newcomer}
+        usuallyOne={typed.type === 'client'}
+        required={inquirer}
       />
       <Row top>
         <FormDay fill control={control} name="day" label={t('common.date')} />

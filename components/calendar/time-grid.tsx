@@ -18,6 +18,7 @@ import { HOUR_HEIGHT, MeetingBlock, offsetOf } from './meeting-block';
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour * 60);
 const GUTTER = 44;
 const WORKDAY_BEGINS = 8.75 * 60;
+const SHOWN_BEFORE_NOW = 3 * 60;
 
 function FreeHours({ day }: { day: Day }) {
   const { t, format } = useWords();
@@ -26,6 +27,8 @@ function FreeHours({ day }: { day: Day }) {
     <Touchable
       key={minutes}
       edits
+      // A week of them would be 168 stops, and "+" books from a keyboard.
+      tabIndex={-1}
       aria-label={`${label} ${clockTime(minutes)}`}
       onPress={() => newMeeting({ day, minutes: String(minutes) })}
       style={styles.hour}
@@ -51,7 +54,10 @@ export function TimeGrid({
   const [width, setWidth] = useState(useWindowDimensions().width);
   const days = daysOf(range);
   const columns = days.map((day) => layOutDay(meetings, day, timeZone));
-  const firstShown = Math.min(WORKDAY_BEGINS, ...columns.flat().map(({ from }) => from - 15));
+  const [openedAt] = useState(() => wallTime(Date.now(), timeZone).minutes);
+  const earliest = Math.min(WORKDAY_BEGINS, ...columns.flat().map(({ from }) => from - 15));
+  const firstShown =
+    days.join() === today ? Math.max(earliest, openedAt - SHOWN_BEFORE_NOW) : earliest;
 
   useEffect(
     () => scroller.current?.scrollTo({ y: offsetOf(Math.max(0, firstShown)), animated: false }),

@@ -10,7 +10,7 @@ import { Row } from '../common/layout';
 import { Text } from '../common/text';
 
 export function TimeOffNotice({ timeOff }: { timeOff: TimeOff }) {
-  const { t, format } = useWords();
+  const { t, format, name } = useWords();
   const label = t('timeOff.remove');
 
   async function remove() {
@@ -23,7 +23,7 @@ export function TimeOffNotice({ timeOff }: { timeOff: TimeOff }) {
     <Row style={styles.notice}>
       <Icon name="airplane-outline" size={18} />
       <Text size="label" ink="navy" fill>
-        {timeOff.note || t('timeOff.title')} · {format.days(timeOff)}
+        {name.remark(timeOff.note) || t('timeOff.title')} · {format.days(timeOff)}
       </Text>
       <IconButton edits icon="close-outline" label={label} onPress={remove} />
     </Row>

@@ -57,7 +57,13 @@ export function TimeOffScreen({ day }: { day?: string }) {
       saveLabel={cancelling.length ? t('timeOff.save', { count: cancelling.length }) : undefined}
     >
       <Row top>
-        <FormDay fill control={form.control} name="from" label={t('common.firstDay')} />
+        <FormDay
+          fill
+          control={form.control}
+          name="from"
+          label={t('common.firstDay')}
+          onPick={(picked) => picked > to && form.setValue('to', picked)}
+        />
         <FormDay fill control={form.control} name="to" label={t('common.lastDay')} />
       </Row>
       <FormText control={form.control} name="note" label={t('common.note')} />

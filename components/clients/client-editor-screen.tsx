@@ -10,7 +10,7 @@ import { usePractice } from '@/hooks/use-practice';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useWords } from '@/hooks/use-words';
 import { act } from '@/lib/editing';
-import { ask, confirmDanger } from '@/lib/feedback';
+import { ask, confirmDanger, showToast } from '@/lib/feedback';
 import { readClient } from '@/lib/queries/clients';
 import { Button } from '../common/button';
 import { FormScreen } from '../common/form-screen';
@@ -21,7 +21,7 @@ import { TagsField } from '../fields/tags-field';
 import { FormText, plainText } from '../fields/text-field';
 import { zoneName, ZonePicker } from '../fields/zone-picker';
 
-function EraseButton({ client }: { client: Client }) {
+function EraseButton({ client, onAgreed }: { client: Client; onAgreed(): void }) {
   const { t, name } = useWords();
   async function erase() {
     const agreed = await confirmDanger({
@@ -29,7 +29,10 @@ function EraseButton({ client }: { client: Client }) {
       text: t('erase.text'),
       label: t('erase.confirm'),
     });
-    if (agreed && (await act({ type: 'client.erase', id: client.id }, { text: t('erase.done') })))
+    if (!agreed) return;
+    onAgreed();
+    showToast({ text: t('erase.working') });
+    if (await act({ type: 'client.erase', id: client.id }, { text: t('erase.done') }))
       router.dismissTo('/clients');
   }
   return <Button tone="danger" icon="trash-outline" label={t('erase.action')} onPress={erase} />;
@@ -161,7 +164,7 @@ function ClientEditor({ stored }: { stored: Client | null }) {
         )}
       />
       <FormSwitch control={control} name="neverSend" label={t('clients.neverSend')} />
-      {client && <EraseButton client={client} />}
+      {client && <EraseButton client={client} onAgreed={() => form.reset()} />}
     </FormScreen>
   );
 }

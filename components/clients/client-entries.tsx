@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { unique } from '@/domain/collections';
 import { useWords } from '@/hooks/use-words';
-import { useDeleting } from '@/lib/editing';
+import { useDeleting } from '@/lib/deleting';
 import type { ClientCard } from '@/lib/queries/clients';
 import { AnalyseButton } from '../analysis/analyse-button';
 import { DraftLinks } from '../analysis/draft-links';
@@ -44,7 +44,7 @@ export function ClientEntries({ card }: { card: ClientCard }) {
       <Folded items={entries.filter((entry) => !tag || entry.tags.includes(tag))}>
         {(entry) => <EntryTile key={entry.id} entry={entry} context={card} onCard />}
       </Folded>
-      <AnalyseButton clientId={card.client.id} />
+      <AnalyseButton clientId={card.client.id} forbidden={card.client.neverSend} />
       <DraftLinks drafts={card.drafts} about={card.client.id} />
     </>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { clientMatches } from '@/domain/people/names';
 import { useLive } from '@/hooks/use-live';
 import { useNow } from '@/hooks/use-now';
+import { useSelection } from '@/hooks/use-selection';
 import { useWide } from '@/hooks/use-wide';
 import { openClient } from '@/lib/navigation';
 import { readClientList, type ClientListRow } from '@/lib/queries/clients';
@@ -30,7 +31,7 @@ export function ClientsScreen() {
   const clients = useLive(readClientList, useNow());
   const [typed, setTyped] = useState('');
   const [shelf, setShelf] = useState<(typeof shelves)[number]>('current');
-  const [selected, setSelected] = useState<string>();
+  const [selected, setSelected] = useSelection();
   const wanted = typed.trim();
   const hasArchive = clients.data?.some((row) => shelfOf(row) === 'archive');
   const isShown = (row: ClientListRow) =>

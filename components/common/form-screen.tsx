@@ -2,13 +2,15 @@ import { useRef } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useBeforeLeaving } from '@/hooks/use-before-leaving';
+import { useReadOnly } from '@/hooks/use-now';
 import { useSubmit } from '@/hooks/use-submit';
+import { useWide } from '@/hooks/use-wide';
 import { confirmDanger, wordProblem } from '@/lib/feedback';
 import { goBack } from '@/lib/navigation';
+import { FormInputs } from '../fields/text-field';
 import { Button } from './button';
 import { Notice } from './notice';
 import { Screen, type ScreenProps } from './screen';
-import { Text } from './text';
 
 type Props<Input extends FieldValues, Output> = ScreenProps & {
   form: UseFormReturn<Input, unknown, Output>;
@@ -28,7 +30,10 @@ export function FormScreen<Input extends FieldValues, Output>({
 }: Props<Input, Output>) {
   const { t } = useTranslation();
   const { isDirty, errors } = useFormState({ control: form.control });
+  const label = saveLabel ?? t('common.save');
   const saved = useRef(false);
+  const readOnly = useReadOnly();
+  const wide = useWide();
 
   useBeforeLeaving(
     isDirty,
@@ -54,14 +59,22 @@ export function FormScreen<Input extends FieldValues, Output>({
         <>
           {footer}
           {error ? <Notice tone="danger" text={wordProblem(error)} /> : null}
-          {Object.keys(errors).length > 0 && (
-            <Text size="small" ink="danger" center>
-              {t('form.check')}
-            </Text>
-          )}
-          <Button edits label={saveLabel ?? t('common.save')} repeats onPress={submit} />
+
+          <Button
+            edits
+            label={label}
+            aria-label={label}
+            detail={Object.keys(errors).length ? t('form.check') : undefined}
+            repeats
+            onPress={submit}
+          />
         </>
       }
-    />
+    >
+      {/* On a phone the return key only puts the keyboard away. */}
+      <FormInputs value={{ readOnly, onSubmitEditing: wide ? submit : undefined }}>
+        {screen.children}
+      </FormInputs>
+    </Screen>
   );
 }

@@ -30,14 +30,18 @@ export function DayField({
 export function FormDay<Values extends FieldValues>({
   control,
   name,
+  onPick,
   ...labelled
-}: LabelProps & Bound<Values>) {
+}: LabelProps & Bound<Values> & { onPick?(day: Day): void }) {
   const { field, fieldState } = useController({ control, name });
   return (
     <DayField
       {...labelled}
       value={field.value}
-      onChange={field.onChange}
+      onChange={(day) => {
+        field.onChange(day);
+        onPick?.(day);
+      }}
       problem={fieldState.error?.message}
     />
   );

@@ -57,6 +57,8 @@ export function TagsField({ kind, value, onChange, onDraft, readOnly }: Props) {
           value={typed}
           onChangeText={type}
           onSubmitEditing={() => add(typed)}
+          // A tap on a suggestion also takes the focus, and means that tag and not the typed part.
+          onBlur={() => suggestions.length || add(typed)}
           submitBehavior="submit"
           blurOnSubmit={false}
         />

@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import { createContext, use, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { colors } from '@/constants/theme';
@@ -27,6 +27,9 @@ export function TextField({ label, hint, problem, fill, style, ...input }: Props
   );
 }
 
+/** What a form tells its text fields: what Enter does, and whether anything may be typed. */
+export const FormInputs = createContext<Pick<TextInputProps, 'onSubmitEditing' | 'readOnly'>>({});
+
 export type Bound<Values extends FieldValues> = {
   control: Control<Values, unknown, unknown>;
   name: FieldPath<Values>;
@@ -43,6 +46,7 @@ export function FormText<Values extends FieldValues>({
   } = useController({ control, name });
   return (
     <TextField
+      {...use(FormInputs)}
       ref={ref}
       value={value}
       onChangeText={onChange}

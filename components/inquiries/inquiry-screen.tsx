@@ -1,8 +1,11 @@
+import { useState } from 'react';
 import { contactsIn } from '@/domain/people/contacts';
 import type { Client, Inquiry } from '@/domain/records';
 import { useLive } from '@/hooks/use-live';
+import { usePractice } from '@/hooks/use-practice';
 import { useWords } from '@/hooks/use-words';
-import { act, deleteWithUndo, mayEdit } from '@/lib/editing';
+import { deleteWithUndo } from '@/lib/deleting';
+import { act, mayEdit } from '@/lib/editing';
 import { goBack, newMeeting, openClient } from '@/lib/navigation';
 import { readInquiry } from '@/lib/queries/inquiries';
 import { ContactRows } from '../clients/contact-rows';
@@ -16,6 +19,22 @@ import { Screen } from '../common/screen';
 import { Text } from '../common/text';
 
 const statusTones = { new: 'sand', contacted: 'quiet', client_created: 'success' } as const;
+
+function Message({ text }: { text: string }) {
+  const { t } = useWords();
+  const { discreet } = usePractice().preferences;
+  const [asked, setAsked] = useState(false);
+  if (asked || !discreet) return <Text selectable>{text}</Text>;
+  return (
+    <Button
+      small
+      tone="quiet"
+      icon="eye-outline"
+      label={t('inquiries.showMessage')}
+      onPress={() => setAsked(true)}
+    />
+  );
+}
 
 function NextSteps({
   inquiry: { id, status },
@@ -60,9 +79,9 @@ function NextSteps({
 export function InquiryScreen({ id, onLeavePane }: { id: string; onLeavePane?(): void }) {
   const { t, format, name } = useWords();
 
-  function remove() {
+  async function remove() {
     if (!mayEdit({ evenWithoutAccess: true })) return;
-    deleteWithUndo({ type: 'inquiry.delete', id }, t('inquiries.deleted'));
+    await deleteWithUndo({ type: 'inquiry.delete', id }, t('inquiries.deleted'));
     (onLeavePane ?? goBack)();
   }
 
@@ -84,7 +103,7 @@ export function InquiryScreen({ id, onLeavePane }: { id: string; onLeavePane?():
                 label={t(`inquiryStatus.${inquiry.status}`)}
               />
             </Row>
-            {inquiry.message ? <Text selectable>{inquiry.message}</Text> : null}
+            {inquiry.message ? <Message text={inquiry.message} /> : null}
             <ContactRows contacts={contactsIn(inquiry.contact)} />
           </Card>
           <NextSteps inquiry={inquiry} client={client} />

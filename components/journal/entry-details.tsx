@@ -7,11 +7,12 @@ import { useReadOnly } from '@/hooks/use-now';
 import { usePractice } from '@/hooks/use-practice';
 import { useWords } from '@/hooks/use-words';
 import { recordById } from '@/lib/db/records';
+import { useDeleting } from '@/lib/deleting';
 import { act } from '@/lib/editing';
 import { ask, showToast } from '@/lib/feedback';
 import { NOTHING, saveAction } from '@/lib/journal/append';
 import type { EntryText } from '@/lib/journal/entry-text';
-import { openEntry } from '@/lib/navigation';
+import { openClient, openEntry } from '@/lib/navigation';
 import { readPreviousEntry, type OpenEntry } from '@/lib/queries/entries';
 import { DraftLinks } from '../analysis/draft-links';
 import { AttachmentList } from '../attachments/attachment-list';
@@ -62,8 +63,10 @@ function PreviousRow({ open: { id, clientId, meeting }, editor }: Props) {
     clientId: clientId ?? meeting?.clientIds[0],
     before: meeting?.start ?? editor.owner.createdAt,
   }).data;
+  const deleting = useDeleting(({ ids }) => ids);
   return (
-    previous && (
+    previous &&
+    !deleting.includes(previous.entry.id) && (
       <ListRow
         icon="return-up-back-outline"
         label={t('journal.previous', { date: format.date(previous.at) })}
@@ -76,6 +79,7 @@ function PreviousRow({ open: { id, clientId, meeting }, editor }: Props) {
 export function EntryDetails({ open, editor }: Props) {
   const { id, entry, clientId, meeting, isSummary, drafts } = open;
   const { db } = usePractice().device;
+  const { t } = useWords();
   const readOnly = useReadOnly();
 
   async function update(changes: Pick<ActionOf<'entry.update'>, 'tags' | 'meeting'>) {
@@ -99,6 +103,13 @@ export function EntryDetails({ open, editor }: Props) {
               onLink={(chosen) => update({ meeting: chosen && targetOf(chosen) })}
             />
             <PreviousRow open={open} editor={editor} />
+            {clientId && (
+              <ListRow
+                icon="person-circle-outline"
+                label={t('journal.openCard')}
+                onPress={() => openClient(clientId)}
+              />
+            )}
             {clientId && <PinRow editor={editor} clientId={clientId} />}
           </Card>
           <TagsField

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useLive } from '@/hooks/use-live';
 import { usePaging } from '@/hooks/use-paging';
-import { useDeleting } from '@/lib/editing';
+import { useDeleting } from '@/lib/deleting';
 import { readJournal } from '@/lib/queries/entries';
 import { EmptyState } from '../common/empty-state';
 import { List } from '../common/list';

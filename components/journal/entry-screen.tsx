@@ -3,18 +3,19 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { layout, space } from '@/constants/theme';
 import { useAttach } from '@/hooks/use-attach';
 import { useEntryText } from '@/hooks/use-entry-text';
-import { useLive } from '@/hooks/use-live';
+import { useOpenEntry } from '@/hooks/use-open-entry';
 import { usePractice } from '@/hooks/use-practice';
 import { useWide } from '@/hooks/use-wide';
 import { useWords } from '@/hooks/use-words';
-import { deleteWithUndo } from '@/lib/editing';
+import { deleteWithUndo } from '@/lib/deleting';
 import { deletionOf } from '@/lib/journal/deleting';
 import { goBack } from '@/lib/navigation';
-import { readEntry, type EntryAddress, type OpenEntry } from '@/lib/queries/entries';
+import { type EntryAddress, type OpenEntry } from '@/lib/queries/entries';
 import { AnalyseButton } from '../analysis/analyse-button';
 import { IconButton } from '../common/icon-button';
 import { Column } from '../common/layout';
 import { LoadedScreen } from '../common/loaded';
+import { Notice } from '../common/notice';
 import { Screen } from '../common/screen';
 import { DictationBar } from '../dictation/dictation-bar';
 import { ConflictNotice } from './conflict-notice';
@@ -36,7 +37,7 @@ function Entry({ open }: { open: OpenEntry }) {
 
   async function remove() {
     await editor.flush();
-    deleteWithUndo(
+    await deleteWithUndo(
       await db.read((reader) => deletionOf(reader, id, editor.text)),
       t('journal.deleted'),
     );
@@ -77,7 +78,11 @@ function Entry({ open }: { open: OpenEntry }) {
               onPress={attach}
             />
           )}
-          <AnalyseButton entry={editor} clientId={clientId ?? meeting?.clientIds[0]} />
+          <AnalyseButton
+            entry={editor}
+            clientId={clientId}
+            forbidden={[...people.values()].some(({ neverSend }) => neverSend)}
+          />
         </DictationBar>
       }
     >
@@ -92,6 +97,7 @@ function Entry({ open }: { open: OpenEntry }) {
           }
         >
           {copyId && <ConflictNotice copyId={copyId} isCopy={copyId === id} />}
+          {open.deleted && !copyId && <Notice text={t('journal.deletedElsewhere')} />}
           <SaveFailure editor={editor} />
           <WritingArea editor={editor} autoFocus={!entry} />
         </Column>
@@ -105,7 +111,7 @@ function Entry({ open }: { open: OpenEntry }) {
 
 export function EntryScreen(address: EntryAddress) {
   return (
-    <LoadedScreen live={useLive(readEntry, address)}>
+    <LoadedScreen live={useOpenEntry(address)}>
       {(open) => <Entry key={open.id} open={open} />}
     </LoadedScreen>
   );

@@ -11,24 +11,37 @@ import { act } from '@/lib/editing';
 import { goBack } from '@/lib/navigation';
 import type { MeetingDetail } from '@/lib/queries/calendar';
 import { Button } from '../common/button';
-import { FeeSheet } from './fee-sheet';
+import { FeeSheet, type FeeTerms } from './fee-sheet';
 
 export function CancelButton({ meeting, series }: Pick<MeetingDetail, 'meeting' | 'series'>) {
   const { t } = useWords();
   const { noticeHours } = usePractice().settings;
   const now = useNow();
   const { chooseScope, askRefund } = useBulkQuestions();
-  const [asksFee, setAsksFee] = useState(false);
+  const [afterFee, setAfterFee] = useState<((terms: FeeTerms) => Promise<unknown>) | null>(null);
   const withClient = meeting.direction === 'income' && meeting.clientIds.length > 0;
+
+  const late = withClient && meeting.amount > 0 && isLateToCancel(meeting, now, noticeHours);
+  const cancelThis = (terms: FeeTerms) =>
+    act({ type: 'meeting.cancel', target: targetOf(meeting), ...terms });
 
   async function cancel() {
     const way = await chooseScope(t('cancel.scope'), meeting, cancellationsOf(meeting, series));
     if (!way) return;
-    if (way.action.type !== 'series.end') return setAsksFee(true);
-    const refund = await askRefund(way.meetings);
+    const { action } = way;
+    if (action.type !== 'series.end') return setAfterFee(() => cancelThis);
+
+    const rest = way.meetings.filter(({ id }) => !late || id !== meeting.id);
+    const refund = await askRefund(rest);
     if (refund === undefined) return;
-    const refundIds = refund ? way.meetings.filter(hasDirectPayment).map(({ id }) => id) : [];
-    if (await act({ ...way.action, refundIds }, { text: t('cancel.seriesDone') })) goBack();
+    const refundIds = refund ? rest.filter(hasDirectPayment).map(({ id }) => id) : [];
+    const endSeries = async () =>
+      (await act({ ...action, refundIds }, { text: t('cancel.seriesDone') })) && goBack();
+    if (!late) return endSeries();
+    setAfterFee(
+      () => async (terms: FeeTerms) =>
+        (!(terms.fee || terms.refund) || (await cancelThis(terms))) && endSeries(),
+    );
   }
 
   return (
@@ -40,21 +53,15 @@ export function CancelButton({ meeting, series }: Pick<MeetingDetail, 'meeting' 
         label={t('cancel.action')}
         onPress={cancel}
       />
-      {asksFee && (
+      {afterFee && (
         <FeeSheet
           title={t('cancel.title')}
           price={meeting.amount}
           charges={chargesOf(meeting)}
           asksNoShow={withClient && now >= meeting.start}
-          suggestion={
-            withClient && meeting.amount > 0 && isLateToCancel(meeting, now, noticeHours)
-              ? t('cancel.late', { hours: noticeHours })
-              : undefined
-          }
-          onConfirm={(terms) =>
-            act({ type: 'meeting.cancel', target: targetOf(meeting), ...terms })
-          }
-          onClose={() => setAsksFee(false)}
+          suggestion={late ? t('cancel.late', { hours: noticeHours }) : undefined}
+          onConfirm={afterFee}
+          onClose={() => setAfterFee(null)}
         />
       )}
     </>

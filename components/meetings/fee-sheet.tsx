@@ -33,6 +33,8 @@ export function FeeSheet({
 }: Props) {
   const { t, format } = useWords();
   const paidDirectly = charges.some(({ payment }) => isDirect(payment));
+  // Keeping what some members of a group paid must not put the others in debt, so it sets no fee.
+  const paidBySome = paidDirectly && charges.some(({ payment }) => !payment);
   const situation = paidDirectly
     ? 'paid'
     : charges.every(({ payment }) => payment)
@@ -47,9 +49,7 @@ export function FeeSheet({
 
   function confirm({ fee, ...rest }: Omit<FeeTerms, 'refund'>) {
     onClose();
-    // Keeping what some members of a group paid must not put the others in debt.
-    const keepsOnly = paidDirectly && choice === 'whole' && charges.length > 1;
-    return onConfirm({ ...rest, fee: keepsOnly ? 0 : fee, refund: paidDirectly && fee === 0 });
+    return onConfirm({ ...rest, fee: paidBySome ? 0 : fee, refund: paidDirectly && fee === 0 });
   }
 
   return (
@@ -75,7 +75,7 @@ export function FeeSheet({
               ? t('cancel.willBeOwed', { amount: format.money(price) })
               : undefined
           }
-          options={feeChoices}
+          options={feeChoices.filter((option) => option !== 'part' || !paidBySome)}
           labelOf={(option) => t(`fee.${situation}.${option}`)}
         />
       )}

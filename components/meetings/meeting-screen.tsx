@@ -50,6 +50,7 @@ function reminderText(
 function CancelledActions({ meeting, entries }: MeetingDetail) {
   const { t } = useWords();
   const target = targetOf(meeting);
+  const { day, minutes } = wallTime(meeting.start, useTimeZone());
   const label = t('meeting.remove');
   async function remove() {
     if (
@@ -66,6 +67,13 @@ function CancelledActions({ meeting, entries }: MeetingDetail) {
         icon="arrow-undo-outline"
         label={t('meeting.restore')}
         onPress={() => act({ type: 'meeting.restore', target })}
+      />
+      <Button
+        edits
+        tone="quiet"
+        icon="add-outline"
+        label={t('meeting.bookInstead')}
+        onPress={() => newMeeting({ day, minutes: String(minutes) })}
       />
       {!entries.length && !payableCharges(meeting).length && (
         <Button edits tone="danger" icon="trash-outline" label={label} onPress={remove} />

@@ -11,7 +11,7 @@ import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useSubmit } from '@/hooks/use-submit';
 import { useWords } from '@/hooks/use-words';
 import { act } from '@/lib/editing';
-import { readCategories } from '@/lib/queries/money';
+import { readManagedCategories } from '@/lib/queries/categories';
 import { Button } from '../common/button';
 import { Chip } from '../common/chip';
 import { IconButton } from '../common/icon-button';
@@ -67,9 +67,20 @@ function NameSheet({
   );
 }
 
-function CategoryRow({ category, onRename }: { category: Category; onRename(): void }) {
+function CategoryRow({
+  category,
+  onRename,
+}: {
+  category: Category & { inUse: boolean };
+  onRename(): void;
+}) {
   const { t, name } = useWords();
-  const { id, builtIn, archived } = category;
+  const { id, builtIn, archived, inUse } = category;
+  const shelve = (away: boolean) =>
+    ({ type: 'category.update', id, patch: { archived: away } }) as const;
+  const removal = inUse
+    ? ({ icon: 'archive-outline', label: t('categories.archive') } as const)
+    : ({ icon: 'trash-outline', label: t('common.delete') } as const);
   return (
     <Row gap="none" role="group" aria-label={name.category(category)} style={styles.row}>
       <Text fill ink={archived ? 'muted' : 'text'}>
@@ -89,9 +100,10 @@ function CategoryRow({ category, onRename }: { category: Category; onRename(): v
             />
           )}
           <IconButton
-            icon={archived ? 'arrow-undo-outline' : 'archive-outline'}
-            label={archived ? t('meeting.restore') : t('categories.archive')}
-            onPress={() => act({ type: 'category.update', id, patch: { archived: !archived } })}
+            {...(archived ? { icon: 'arrow-undo-outline', label: t('meeting.restore') } : removal)}
+            onPress={() =>
+              act(shelve(!archived), { text: t('change.category.update'), undo: shelve(archived) })
+            }
           />
         </>
       )}
@@ -104,7 +116,7 @@ export function CategoriesScreen() {
   const [editing, setEditing] = useState<{ category?: Category } | null>(null);
   return (
     <Screen title={t('categories.title')} subtitle={t('categories.hint')}>
-      <Loaded live={useLive(readCategories)}>
+      <Loaded live={useLive(readManagedCategories)}>
         {(categories) => (
           <>
             <Card gap="xs">

@@ -41,11 +41,9 @@ function ExpenseForm({ stored, categories, day }: Props) {
   const deleteLabel = t('money.deleteExpense');
 
   async function remove(id: string) {
-    if (
-      (await confirmDanger({ title: `${deleteLabel}?`, label: t('common.delete') })) &&
-      (await act({ type: 'expense.delete', id }))
-    )
-      goBack();
+    if (!(await confirmDanger({ title: `${deleteLabel}?`, label: t('common.delete') }))) return;
+    form.reset();
+    if (await act({ type: 'expense.delete', id })) goBack();
   }
 
   return (

@@ -29,7 +29,7 @@ export function SpendingCards({
       label={'expense' in item ? categoryOf(item.categoryId) : name.meeting(item.meeting, people)}
       detail={present([
         format.day(item.date),
-        'expense' in item ? item.expense.note : t('money.paidMeeting'),
+        'expense' in item ? name.remark(item.expense.note) : t('money.paidMeeting'),
       ]).join(' · ')}
       end={<MoneyFigure amount={item.amount} />}
       onPress={() =>

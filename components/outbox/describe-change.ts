@@ -30,6 +30,8 @@ function subjectOf({ format, name }: Words, action: Action, unsent: Unsent) {
       return name.meeting(data.rules[0]!.plan, unsent.people);
     case 'entry':
       return `${name.entry(data, unsent)}, ${format.date(data.createdAt)}`;
+    case 'attachment':
+      return name.file(data);
     case 'package':
       return name.client(data.clientId, unsent.people);
     case 'expense':
@@ -48,7 +50,7 @@ export const describeChange = (words: Words, action: Action, unsent: Unsent) =>
 export const describeUnsent = (words: Words, unsent: Unsent) => [
   ...unsent.items.map(({ action }) => describeChange(words, action, unsent)),
   ...unsent.uploads.map(
-    ({ attachment }) => `${words.t('change.attachment.add')}: ${attachment.name}`,
+    ({ attachment }) => `${words.t('change.attachment.add')}: ${words.name.file(attachment)}`,
   ),
   ...unsent.recordings.map(() => words.t('dictation.title')),
 ];

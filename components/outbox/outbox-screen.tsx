@@ -78,7 +78,14 @@ function ItemCard({ item, unsent }: { item: OutboxItem; unsent: Unsent }) {
 
 export function OutboxScreen() {
   const { t } = useWords();
-  const { work } = usePractice();
+  const { device, work } = usePractice();
+  const unsentNow = useLiveDevice(readUnsent);
+
+  async function sendNow() {
+    for (const { id, attempts, state } of unsentNow.data?.items ?? [])
+      if (attempts || state === 'failed') await retryItem(device, id);
+    work?.syncNow();
+  }
   const connection = useSyncStatus((status) => status.connection);
   return (
     <Screen
@@ -86,15 +93,13 @@ export function OutboxScreen() {
       title={t('outbox.title')}
       subtitle={t('outbox.hint')}
       actions={
-        work && (
-          <IconButton icon="refresh-outline" label={t('outbox.sendNow')} onPress={work.syncNow} />
-        )
+        work && <IconButton icon="refresh-outline" label={t('outbox.sendNow')} onPress={sendNow} />
       }
     >
       {connection !== 'online' && (
         <Notice icon="cloud-offline-outline" text={t(`connection.${connection}`)} />
       )}
-      <Loaded live={useLiveDevice(readUnsent)}>
+      <Loaded live={unsentNow}>
         {(unsent) => (
           <List
             data={[...unsent.items, ...unsent.uploads, ...unsent.recordings]}

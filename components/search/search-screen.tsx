@@ -5,7 +5,7 @@ import { present } from '@/domain/collections';
 import { useLive } from '@/hooks/use-live';
 import { usePractice } from '@/hooks/use-practice';
 import { useWords } from '@/hooks/use-words';
-import { useDeleting } from '@/lib/editing';
+import { useDeleting } from '@/lib/deleting';
 import { entryTime } from '@/lib/queries/entries';
 import {
   search,
@@ -46,7 +46,9 @@ function HitCard({ hit, results }: { hit: Hit; results: SearchResults }) {
       case 'attachment': {
         const holder = results.holders.get(hit.record.entryId);
         return {
-          title: present([hit.record.name, holder && name.entry(holder, results)]).join(' · '),
+          title: present([name.file(hit.record), holder && name.entry(holder, results)]).join(
+            ' · ',
+          ),
           aside: format.date(hit.record.createdAt),
         };
       }

@@ -1,6 +1,7 @@
 import { router, type Href } from 'expo-router';
 import { creditsOf } from '@/domain/api/account';
 import { language as languages, type Language } from '@/domain/records/fields';
+import { useHasAccess } from '@/hooks/use-now';
 import { usePractice, useServices } from '@/hooks/use-practice';
 import { useWords } from '@/hooks/use-words';
 import { mayEdit, setPreferences } from '@/lib/editing';
@@ -102,6 +103,7 @@ function SignOutButton() {
 export function SettingsScreen() {
   const { t, format, language } = useWords();
   const { user, demo } = usePractice();
+  const hasAccess = useHasAccess();
   const services = useServices();
 
   function switchLanguage(next: Language) {
@@ -122,7 +124,7 @@ export function SettingsScreen() {
         <ListRow
           icon="key-outline"
           label={t('access.title')}
-          detail={`${t('access.until', { date: format.date(user.accessUntil) })} · ${t('access.credits', { credits: creditsOf(user) })}`}
+          detail={`${t(hasAccess ? 'access.until' : 'access.endedOn', { date: format.date(user.accessUntil) })} · ${t('access.credits', { credits: creditsOf(user) })}`}
           onPress={() => router.push('/access')}
         />
         <ListRow

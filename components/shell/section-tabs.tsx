@@ -61,6 +61,7 @@ export function SectionTabs() {
   const wide = useWide();
   return (
     <Tabs
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <WhileFocused>{children}</WhileFocused>}
       tabBar={(props) => !wide && <TabBar {...props} />}

@@ -2,7 +2,9 @@ import { targetOf, type Action } from '../actions';
 import { billingOf, planOf } from '../calendar/meetings';
 import { placeAt } from '../calendar/occurrences';
 import { changedFields, sameJson } from '../collections';
-import type { Booking, Meeting, Series } from '../records';
+import { chargesOf, isDirect } from '../money/charges';
+import { totalOf } from '../money/totals';
+import { type Plan, type Booking, type Meeting, type Series } from '../records';
 
 export type Scope = 'this' | 'following' | 'all';
 export type ScopedAction = { scope: Scope; action: Action };
@@ -89,4 +91,16 @@ export function cancellationsOf(meeting: Meeting, series: Series | null): Scoped
         }))
       : []),
   ];
+}
+
+/** What would count as received for a meeting under another plan, and from whom. */
+export function receivedAfter(meeting: Meeting, plan: Plan) {
+  const paid = chargesOf({ ...meeting, ...plan }).filter(({ payment }) => isDirect(payment));
+  return {
+    amount: totalOf(paid),
+    from: paid
+      .map(({ clientId }) => `${plan.direction} ${clientId}`)
+      .sort()
+      .join(),
+  };
 }

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { discreetName, type Named } from '@/domain/people/names';
-import type { Category, Entry, Meeting, Plan } from '@/domain/records';
+import type { Attachment, Category, Entry, Meeting, Plan } from '@/domain/records';
 import type { People } from '../queries/people';
 
 const MOST_NAMES_IN_TITLE = 2;
@@ -45,5 +45,18 @@ export function namingFor(t: TFunction, discreet: boolean) {
     return found.builtIn ? t(`builtInCategory.${found.builtIn}`) : found.name;
   }
 
-  return { person, client, meeting, entry, category };
+  function file({ kind, name }: Attachment) {
+    if (!discreet) return name;
+    return kind === 'pdf' ? 'PDF' : t('naming.photo');
+  }
+
+  return {
+    person,
+    client,
+    meeting,
+    entry,
+    category,
+    file,
+    remark: (text: string) => (discreet ? '' : text),
+  };
 }

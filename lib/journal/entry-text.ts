@@ -27,6 +27,7 @@ export class EntryText {
   private saving: string | null = null;
   private turn = Promise.resolve(true);
   private typedAt = 0;
+  private lastTyped: string | null = null;
   private pauseTimer?: ReturnType<typeof setTimeout>;
   private typingTimer?: ReturnType<typeof setTimeout>;
 
@@ -44,6 +45,15 @@ export class EntryText {
     return this.state.getState().text;
   }
 
+  get isTouched() {
+    return this.lastTyped !== null;
+  }
+
+  /** As against emptied on another device, where she may be about to write it anew. */
+  get wasEmptiedHere() {
+    return this.lastTyped?.trim() === '';
+  }
+
   private get isDirty() {
     return this.saving !== null || this.text !== this.base.body;
   }
@@ -54,6 +64,7 @@ export class EntryText {
 
   type(text: string) {
     this.typedAt = this.device.clock();
+    this.lastTyped = text;
     this.state.setState(({ status }) => ({
       text,
       status: status === 'failed' ? status : 'typing',
@@ -111,7 +122,7 @@ export class EntryText {
         this.base = { body, version: this.base.version + 1 };
         this.onSaved();
       }
-      if (this.text === body && this.typedAt) this.state.setState({ status: 'saved' });
+      if (this.text === body && this.isTouched) this.state.setState({ status: 'saved' });
       return true;
     } catch {
       this.state.setState({ status: 'failed' });

@@ -1,3 +1,4 @@
+import { summaryId } from '@/domain/ids';
 import type { EntryText } from './entry-text';
 
 const editors: EntryText[] = [];
@@ -8,6 +9,8 @@ export const openEditors = {
     return () => void editors.splice(editors.indexOf(editor), 1);
   },
   find: (entryId: string) => editors.find((editor) => editor.id === entryId),
+  latestNote: () =>
+    editors.find(({ id, owner }) => !owner.clientId || id !== summaryId(owner.clientId)),
   flush: () => Promise.all(editors.map((editor) => editor.flush())),
   unsaved: () => editors.flatMap((editor) => editor.unsaved() ?? []),
 };

@@ -4,6 +4,7 @@ import { Database, StoreTooNew } from '../db/database';
 import { NotEncrypted } from '../db/driver';
 import { readLocals, writeLocals } from '../db/locals';
 import { storage } from '../db/storage';
+import { queueDeletions } from '../deleting';
 import { clearFeedback } from '../feedback';
 import { clearPlainCopies, diskBlobs, eraseFiles } from '../files/blobs';
 import { sealedBlobs } from '../files/sealed-blobs';
@@ -23,8 +24,8 @@ export async function runPractice(services: Services, db: Database, { storeKey, 
     createApi({ url: services.apiUrl, token, signal: requests.signal }),
     sealedBlobs(diskBlobs, storeKey),
   );
-  // If this fails the text stays where it was rescued to, for the next start.
-  await rescue.recover(device, storeKey).catch(() => {});
+  // What fails here stays where it is, for the next start.
+  await Promise.allSettled([rescue.recover(device, storeKey), queueDeletions(device)]);
   const stopRescuing = rescue.watch(storeKey);
   const work = startBackgroundWork(device, services, {
     onSignedOut: () => db.write(async (tx) => writeLocals(tx, { signedOut: true })),

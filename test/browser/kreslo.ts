@@ -128,7 +128,7 @@ export class Kreslo {
     await this.press('Done');
   }
 
-  async chooseClients(names, label = /^(Who comes|Participants|For whom):/) {
+  async chooseClients(names, label = /^(With whom|Participants|For whom):/) {
     for (const name of names) {
       await this.press(label);
       await this.role('checkbox', name).click();

@@ -85,7 +85,9 @@ test('a week of practice ends on the figures worked out by hand', async ({ app, 
     await app.press('New price');
     await app.chooseClients(['Anna', 'Boris']);
     await app.fill('Price, ₽', '5000');
-    await app.chooseDay('From', '17 March 2027');
+    await app.press(/^From:/);
+    await app.press('Earlier', app.sheet);
+    await app.press('17 March 2027');
     // Boris on the 18th and 25th, and Anna on 7 April, her only one that is not prepaid.
     await expect(app.text(/→ 5\s000/)).toHaveCount(3);
     await app.save();
@@ -96,7 +98,7 @@ test('a week of practice ends on the figures worked out by hand', async ({ app, 
     await app.chooseDay('Last day', '25 March 2027');
     await app.save('Save and cancel 2 meetings');
     await app.startBooking({ type: 'Triad', day: '24 March 2027' });
-    await app.see('This falls in your time off: 24–25 Mar');
+    await app.see('Falls in time off: 24–25 Mar');
     await app.press('Back');
     await app.press('Discard changes');
   });
