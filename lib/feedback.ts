@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { i18n } from './i18n';
 import { problemOf } from './problems';
 
-export type Toast = {
+type Toast = {
   text: string;
   tone?: 'danger';
   action?: { label: string; run(): unknown };
@@ -10,13 +10,13 @@ export type Toast = {
   onLapse?(): void;
 };
 
-export type Choice<T> = {
+type Choice<T> = {
   label: string;
   value: T;
   detail?: string;
   tone?: 'navy' | 'sand' | 'danger';
 };
-export type Question<T> = {
+type Question<T> = {
   title: string;
   text?: string;
   lines?: string[];

@@ -13,7 +13,7 @@ export type LabelProps = {
   fill?: boolean;
 };
 
-export function FieldProblem({ problem }: { problem?: string }) {
+function FieldProblem({ problem }: { problem?: string }) {
   const { t } = useTranslation();
   if (!problem) return null;
   const [name, limit] = problem.split(':');

@@ -7,8 +7,6 @@ import type { Device } from '../device';
 import { enqueue } from '../sync/outbox';
 import { readOutbox } from '../sync/replay';
 
-export const loadMasking = () => import('@/domain/masking');
-
 const updateJob = ({ db }: Device, id: string, fields: Partial<AnalysisJob>) =>
   db.write((tx) =>
     updateLocal(tx, 'analysisJobs', (jobs) =>
@@ -42,7 +40,7 @@ async function runJob(
 ) {
   await updateJob(device, id, { state: 'running' });
   const reply = await device.api.analyse({ id, kind, entryIds, text: masked.text });
-  const { restoreQuote, restoreWording } = await loadMasking();
+  const { restoreQuote, restoreWording } = await import('@/domain/masking');
   const lines = quotedLines(reply.lines, masked.text).map(({ section, text, quote }) => ({
     section,
     text: restoreWording(text, masked),

@@ -5,8 +5,6 @@ import type { People } from '../queries/people';
 
 const MOST_NAMES_IN_TITLE = 2;
 
-export type Naming = ReturnType<typeof namingFor>;
-
 /** Every name on a screen comes through here, so that one switch can hide them all. */
 export function namingFor(t: TFunction, discreet: boolean) {
   const person = (named: Named) => (discreet ? discreetName(named) : named.name);
