@@ -10,6 +10,7 @@ export type AppStoreOptions = {
   rootFingerprint?: string;
 };
 
+export type AppStore = ReceiptVerifier & {
   /** Resolves to null for a genuine notification that neither makes nor reverses a refund. */
   readNotification(
     signedPayload: string,
