@@ -47,10 +47,11 @@ export const readClient = (reader: Reader, id: string | undefined) =>
 export type ClientListRow = { client: Client; sessionsHeld: number; nextStart: number | null };
 
 export async function readClientList(reader: Reader, now: number): Promise<ClientListRow[]> {
-  const [clients, held, next] = await Promise.all([
+  // In this order, the series are expanded while SQLite is reading the clients.
+  const [next, clients, held] = await Promise.all([
+    readNextStarts(reader, now),
     readClients(reader),
     readCounters(reader, counters.held),
-    readNextStarts(reader, now),
   ]);
   return clients.map((client) => ({
     client,

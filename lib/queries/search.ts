@@ -2,16 +2,16 @@ import { sql } from 'kysely';
 import { byId } from '@/domain/collections';
 import { contactsIn } from '@/domain/people/contacts';
 import { looksLikePhone, phoneMatches } from '@/domain/people/phones';
-import { rowOf, type Records } from '@/domain/records';
+import type { Records } from '@/domain/records';
 import { snippetOf, type Snippet } from '@/domain/search/snippet';
 import { termsOf, type Term } from '@/domain/search/words';
 import type { Reader } from '../db/database';
 import { searchTextOf } from '../db/indexing';
-import { readRecords, recordsByIds } from '../db/records';
-import { query, searchTableOf, type SearchKind } from '../db/schema';
+import { parseRow, readRecords, recordsByIds } from '../db/records';
+import { query, searchKinds, searchTableOf, type SearchKind } from '../db/schema';
 import { contextOfEntries } from './entries';
 
-export { searchKinds, type SearchKind } from '../db/schema';
+export { searchKinds, type SearchKind };
 
 export type Hit<K extends SearchKind = SearchKind> = {
   [Each in K]: { kind: Each; id: string; record: Records[Each]; snippet: Snippet };
@@ -28,33 +28,31 @@ const matchOf = (terms: Term[]) =>
     )
     .join(' AND ');
 
-async function byWords<K extends SearchKind>(
-  reader: Reader,
-  kind: K,
-  terms: Term[],
-  count: number,
-) {
+async function byWords(reader: Reader, terms: Term[], count: number) {
   if (!terms.length) return [];
-  const newest = query
-    .selectFrom(searchTableOf(kind))
-    .select('rowid')
-    .where(sql.table(searchTableOf(kind)), 'match', matchOf(terms))
-    .orderBy('rowid', 'desc')
-    .limit(count);
-  const records = await readRecords(
-    reader,
-    kind,
-    query.selectFrom('records').select('data').where('seq', 'in', newest).orderBy('seq', 'desc'),
+  const match = matchOf(terms);
+  const newestOf = (kind: SearchKind) =>
+    query
+      .selectFrom(searchTableOf(kind))
+      .select('rowid')
+      .where(sql.table(searchTableOf(kind)), 'match', match)
+      .orderBy('rowid', 'desc')
+      .limit(count);
+  // SQLite allows a limit on one part of a union only inside a subquery.
+  const newest = searchKinds
+    .map((kind) => query.selectFrom(newestOf(kind).as('newest')).select('rowid'))
+    .reduce((all, next) => all.unionAll(next));
+  const rows = await reader.all(
+    query
+      .selectFrom('records')
+      .select(['id', 'kind', 'data'])
+      .where('seq', 'in', newest)
+      .orderBy('seq', 'desc'),
   );
-  return records.map(
-    (record) =>
-      ({
-        kind,
-        id: record.id,
-        record,
-        snippet: snippetOf(searchTextOf(rowOf(kind, record)), terms),
-      }) as Hit<K>,
-  );
+  return rows.map(parseRow).map((row) => {
+    const snippet = snippetOf(searchTextOf(row), terms);
+    return { kind: row.kind, id: row.id, record: row.data, snippet } as Hit;
+  });
 }
 
 async function byPhone<K extends 'client' | 'inquiry'>(
@@ -78,14 +76,14 @@ export type SearchResults = Awaited<ReturnType<typeof search>>;
 export async function search(reader: Reader, typed: string, count: number) {
   const text = typed.trim().length < SHORTEST_QUERY ? '' : typed.trim();
   const terms = termsOf(text);
-  const [clientPhones, inquiryPhones, clients, inquiries, entry, attachment] = await Promise.all([
+  const [clientPhones, inquiryPhones, found] = await Promise.all([
     byPhone(reader, 'client', text, ({ phones }) => phones),
     byPhone(reader, 'inquiry', text, ({ contact }) => contactsIn(contact).phones),
-    byWords(reader, 'client', terms, count),
-    byWords(reader, 'inquiry', terms, count),
-    byWords(reader, 'entry', terms, count),
-    byWords(reader, 'attachment', terms, count),
+    byWords(reader, terms, count),
   ]);
+  const hitsOf = <K extends SearchKind>(wanted: K) =>
+    found.filter(({ kind }) => kind === wanted) as Hit<K>[];
+  const [entry, attachment] = [hitsOf('entry'), hitsOf('attachment')];
   const merged = (hits: Hit[]) => [...byId(hits).values()].slice(0, count);
   const holders = await recordsByIds(
     reader,
@@ -93,8 +91,8 @@ export async function search(reader: Reader, typed: string, count: number) {
     attachment.map(({ record }) => record.entryId),
   );
   const hits: Record<SearchKind, Hit[]> = {
-    client: merged([...clients, ...clientPhones]),
-    inquiry: merged([...inquiries, ...inquiryPhones]),
+    client: merged([...hitsOf('client'), ...clientPhones]),
+    inquiry: merged([...hitsOf('inquiry'), ...inquiryPhones]),
     entry,
     attachment,
   };
