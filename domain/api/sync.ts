@@ -29,7 +29,7 @@ const rowSchemas = kinds.map((kind) =>
     data: recordSchemas[kind].nullable(),
   }),
 );
-const syncedRow = z
+export const syncedRow = z
   .discriminatedUnion('kind', [rowSchemas[0]!, ...rowSchemas.slice(1)])
   .refine((row) => !row.data || row.data.id === row.id) as z.ZodType<SyncedRow>;
 

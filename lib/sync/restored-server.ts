@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { OFFER_ROWS, parseCursor } from '@/domain/api/sync';
+import { OFFER_ROWS, parseCursor, syncedRow } from '@/domain/api/sync';
 import { kinds } from '@/domain/records';
 import { readLocals, writeLocals } from '../db/locals';
 import { parseRow } from '../db/records';
@@ -39,7 +39,10 @@ export async function offerLostRows({ db, api }: Device, since: string, cursor: 
     );
     await api.offer({
       epoch: parseCursor(since).epoch,
-      rows: stored.map((row) => ({ ...parseRow(row), revision: row.revision })),
+      // A row that the server would not take stays on the device, and must not hold up the rest.
+      rows: stored
+        .map((row) => ({ ...parseRow(row), revision: row.revision }))
+        .filter((row) => syncedRow.safeParse(row).success),
     });
   }
 

@@ -3,6 +3,7 @@ import { expect, test, vi } from 'vitest';
 import { convertedClientId, textHash } from '@/domain/ids';
 import { DAY, HOUR } from '@/domain/time/days';
 import { Unreachable } from '@/lib/api';
+import { writeRows } from '@/lib/db/write-rows';
 import { dispatch } from '@/lib/sync/outbox';
 import { backfillPage, pull } from '@/lib/sync/pull';
 import { pushDue } from '@/lib/sync/push';
@@ -43,6 +44,21 @@ test('the later lost version comes back, though an earlier one is offered last',
   await restore();
   await syncAll(phone, laptop);
   expect(await bodies(laptop)).toEqual(['третье']);
+});
+
+test('a lost row that the server would refuse holds up no other', async () => {
+  const { phone, laptop, type, restore } = await afterBackup();
+  await type(phone, 'второе');
+  await sync(phone);
+  const id = randomUUID();
+  const data = { id, from: '2200-01-01', to: '2200-01-02', note: '' };
+  await phone.db.write((tx) =>
+    writeRows(tx, [{ kind: 'timeOff', id, data, revision: Number.MAX_SAFE_INTEGER }]),
+  );
+  await restore();
+  await syncAll(phone, laptop);
+  expect(await bodies(laptop)).toEqual(await bodies(phone));
+  expect(JSON.stringify(await bodies(laptop))).toContain('второе');
 });
 
 test('an item that was accepted but never pulled is sent again', async () => {
