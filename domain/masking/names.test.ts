@@ -93,6 +93,9 @@ describe('other listed people', () => {
 });
 
 describe('strangers', () => {
+  it('hides a surname after an English title', () => {
+    expect(mask('Her boss Mr. Thompson argued.')).toBe('Her boss Mr. [N1] argued.');
+  });
   it.each([
     ['Брат Слава пьёт, со Славой не общается.', 'Брат [N1] пьёт, со [N1] не общается.'],
     ['Боится начальницы Штольц.', 'Боится начальницы [N1].'],

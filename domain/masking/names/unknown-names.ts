@@ -23,6 +23,7 @@ const ADJECTIVE =
 const ABSTRACT_NOUN = /(?:и[яиюе]|ией|ств[оауе]|ост[ьи])$/;
 const SURNAME_AS_SUBJECT = /(?:...[ое]в|..[кхшж]ина?|..[сц]к(?:ий|ая)|...(?:ман|берг|сон))$/;
 const POLITE_YOU = /^(?:вы|вас|вами?|ваш.{0,3})$/;
+const ENGLISH_TITLE = /^(?:Mrs?|Ms|Miss|Dr|Prof)$/;
 const TURKIC_PATRONYMIC = /^(?:оглы|кызы|улы)$/;
 
 function mayBeForeignName(word: Word | undefined): boolean {
@@ -56,6 +57,7 @@ function uncapitalisedWordIsName(word: Word): boolean {
 
 /** Whether a word that no card or table has names a person, by its ending and its neighbours. */
 export function isUnknownName(word: Word, facts: WordFacts): boolean {
+  if (word.letterCase === 'title' && ENGLISH_TITLE.test(word.previous?.text ?? '')) return true;
   if (word.key.length < 3 || facts.ordinary === 'everyday') return false;
   const looksLikeName = hasTellingCapital(word)
     ? capitalisedWordIsName(word)
