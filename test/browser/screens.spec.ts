@@ -1,30 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import { seedPractice } from '@/dev/seed';
 import { newEmail } from '../support/server';
+import { clippedText } from './clipped-text';
 import { expect, test } from './fixtures';
 import { locales, tour, wordsOf } from './tour';
-
-/** Text that sticks out of the window, or a word that had to be broken to fit. */
-const clippedText = (page) =>
-  page.evaluate(() => {
-    const found = [];
-    const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
-    for (let node; (node = texts.nextNode());) {
-      if (!node.parentElement.checkVisibility({ visibilityProperty: true })) continue;
-      for (const { 0: word, index } of node.data.matchAll(/(?<!\S)\p{L}{2,20}(?![\p{L}@])/gu)) {
-        const range = new Range();
-        range.setStart(node, index);
-        range.setEnd(node, index + word.length);
-        const boxes = [...range.getClientRects()];
-        if (
-          new Set(boxes.map(({ top }) => top)).size > 1 ||
-          boxes.some(({ left, right }) => left < 0 || right > innerWidth)
-        )
-          found.push(word);
-      }
-    }
-    return found;
-  });
 
 async function seriousFaults(page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
