@@ -62,24 +62,30 @@ async function runJob(
 const endsJob = (error: unknown): error is ApiError =>
   error instanceof ApiError && ![401, 426, 500].includes(error.status);
 
+const readJobs = async ({ db }: Device) =>
+  (await db.read((reader) => readLocals(reader, 'analysisJobs'))).analysisJobs;
+
+/** A job holds the words of its entries, so it goes when one of them does. */
+export async function forgetOrphanJobs(device: Device) {
+  for (const { id, entryIds } of await readJobs(device)) {
+    const entries = await device.db.read((reader) => recordsByIds(reader, 'entry', entryIds));
+    if (entries.size < entryIds.length) await dismissJob(device, id);
+  }
+}
+
 export async function runAnalysisJobs(device: Device, onDraft: () => void) {
-  const { db } = device;
-  const { analysisJobs } = await db.read((reader) => readLocals(reader, 'analysisJobs'));
-  for (const job of analysisJobs) {
-    const entries = await db.read((reader) => recordsByIds(reader, 'entry', job.entryIds));
-    if (entries.size < job.entryIds.length) await dismissJob(device, job.id);
-    else if (job.state !== 'failed') {
-      // The server checks that the entries are hers, so they must get there first.
-      const unsent = (await db.read(readOutbox)).filter(
-        ({ state }) => state === 'pending' || state === 'sending',
-      );
-      if (unsent.some(({ rowIds }) => rowIds.some((id) => entries.has(id)))) continue;
-      await runJob(device, job).catch((error: unknown) =>
-        endsJob(error)
-          ? updateJob(device, job.id, { state: 'failed', error: error.code })
-          : Promise.reject(error),
-      );
-      onDraft();
-    }
+  for (const job of await readJobs(device)) {
+    if (job.state === 'failed') continue;
+    // The server checks that the entries are hers, so they must get there first.
+    const unsent = (await device.db.read(readOutbox)).filter(
+      ({ state }) => state === 'pending' || state === 'sending',
+    );
+    if (unsent.some(({ rowIds }) => rowIds.some((id) => job.entryIds.includes(id)))) continue;
+    await runJob(device, job).catch((error: unknown) =>
+      endsJob(error)
+        ? updateJob(device, job.id, { state: 'failed', error: error.code })
+        : Promise.reject(error),
+    );
+    onDraft();
   }
 }

@@ -73,6 +73,12 @@ async function transcribe(device: Device, services: Services, waiting: Recording
   );
 }
 
+export async function forgetErasedRecordings(device: Device) {
+  for (const recording of await readWaiting(device)) {
+    if (!(await currentOwner(device, recording))) await discardRecording(device, recording.id);
+  }
+}
+
 const isHopeless = ({ error }: Recording) => error === 'text_empty' || error === 'audio_unreadable';
 
 /** Returns how long to wait before trying again. */

@@ -2,11 +2,11 @@ import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { LONG_POLL_SECONDS } from '@/domain/api/sync';
-import { runAnalysisJobs } from '../analysis/jobs';
+import { forgetOrphanJobs, runAnalysisJobs } from '../analysis/jobs';
 import { isApiError, Unreachable } from '../api';
 import { writeLocals } from '../db/locals';
 import type { Device } from '../device';
-import { transcribeWaiting } from '../dictation/recordings';
+import { forgetErasedRecordings, transcribeWaiting } from '../dictation/recordings';
 import { removeOrphanFiles, uploadDue } from '../files/attachments';
 import { deliverReceipts } from '../purchases';
 import type { Services } from '../services';
@@ -56,9 +56,11 @@ export function startBackgroundWork(device: Device, services: Services, events: 
     );
 
   const pusher = loop(() => pushDue(device));
-  const uploads = loop(async () => {
+  const uploads = loop(() => uploadDue(device, (upload) => useSyncStatus.setState({ upload })));
+  const sweeper = loop(async () => {
     await removeOrphanFiles(device);
-    return uploadDue(device, (upload) => useSyncStatus.setState({ upload }));
+    await forgetErasedRecordings(device);
+    await forgetOrphanJobs(device);
   });
   const analysis = loop(() => runAnalysisJobs(device, pusher.nudge));
   const dictation = loop(() => transcribeWaiting(device, services, pusher.nudge));
@@ -68,7 +70,7 @@ export function startBackgroundWork(device: Device, services: Services, events: 
     const reply = await device.api.about();
     await device.db.write(async (tx) => writeLocals(tx, { about: reply }));
   });
-  const followers = [pusher, uploads, analysis, dictation, receipts, backfill, about];
+  const followers = [pusher, uploads, sweeper, analysis, dictation, receipts, backfill, about];
 
   const puller = startLoop(
     async (afterFailure) => {
@@ -83,7 +85,8 @@ export function startBackgroundWork(device: Device, services: Services, events: 
       setConnection('online');
       if (afterFailure) for (const follower of followers) follower.nudge();
       else
-        for (const follower of [pusher, uploads, analysis, receipts, backfill]) follower.resume();
+        for (const follower of [pusher, uploads, sweeper, analysis, receipts, backfill])
+          follower.resume();
       return 0;
     },
     (error) => {
@@ -105,7 +108,7 @@ export function startBackgroundWork(device: Device, services: Services, events: 
   return {
     syncNow,
     afterEdit() {
-      for (const each of [pusher, uploads, analysis]) each.nudge();
+      for (const each of [pusher, uploads, sweeper, analysis]) each.nudge();
     },
     afterRecording: dictation.nudge,
     stop() {

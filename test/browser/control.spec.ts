@@ -13,6 +13,14 @@ test.beforeEach(async ({ app }) => {
   await app.allSent();
 });
 
+async function erase(app, name) {
+  await app.openClient(name);
+  await app.press('Edit client');
+  await app.press('Erase this client');
+  await app.press('Erase for good');
+  await app.see('No clients yet');
+}
+
 const NOTHING = { files: [], values: [] };
 
 test('an erased client leaves nameless totals, and a stale device can’t bring them back', async ({
@@ -25,11 +33,7 @@ test('an erased client leaves nameless totals, and a stale device can’t bring 
   await stale.goOffline();
   await stale.write('A private thought, and another.');
 
-  await app.openClient('Anna Orlova');
-  await app.press('Edit client');
-  await app.press('Erase this client');
-  await app.press('Erase for good');
-  await app.see('No clients yet');
+  await erase(app, 'Anna Orlova');
   await app.allSent();
   await stale.goOnline();
 
@@ -41,6 +45,21 @@ test('an erased client leaves nameless totals, and a stale device can’t bring 
     await device.fill('A word, a name or a phone', 'private');
     await device.see('Nothing found');
   }
+});
+
+test('erasing a client offline also removes their files and waiting dictation', async ({ app }) => {
+  await app.page.context().grantPermissions(['microphone']);
+  await app.goOffline();
+  await app.press('Note');
+  await app.attach('server/demo/files/diary-ru.pdf');
+  await app.dictate();
+  await app.see('becomes text once there is a connection');
+  const keptFiles = async () =>
+    (await app.stored()).files.filter((path) => path.startsWith('files/'));
+  expect(await keptFiles()).toHaveLength(2);
+
+  await erase(app, 'Anna Orlova');
+  await expect.poll(keptFiles).toEqual([]);
 });
 
 test('a device signed out from afar keeps its unsent notes; a lost one erases itself', async ({
