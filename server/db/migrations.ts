@@ -55,7 +55,8 @@ const steps = {
       content bytea,
       primary key (account_id, id)
     );
-    alter table records alter content set storage external;
+    -- Sealed content can't be compressed, and a note of a usual length is kept within its row.
+    alter table records alter content set storage external, set (toast_tuple_target = 8160);
     create index records_by_revision on records (account_id, revision);
     create index records_by_link on records using gin (links) with (fastupdate = off);
 

@@ -1,5 +1,6 @@
-import { sql, type Selectable } from 'kysely';
+import { CompiledQuery, sql, type Selectable } from 'kysely';
 import { Workspace, type RowSource } from '@/domain/actions';
+import { chunks } from '@/domain/collections';
 import { linksOf, type Kind, type SyncedRow } from '@/domain/records';
 import type { Account } from '../accounts/account';
 import { sealJson, unsealJson } from '../crypto/seal';
@@ -41,26 +42,31 @@ export function pgRows(db: Database, account: Account): RowSource {
 
 export const readPractice = (db: Database, account: Account) => new Workspace(pgRows(db, account));
 
+const ROWS_A_STATEMENT = 1000;
+
+/** Each value is a parameter of its own: content then travels as bytes, where an array would spell it in hex. */
 export async function saveRows(db: Database, account: Account, rows: StoredRow[]) {
-  if (!rows.length) return;
-  const column = <T>(value: (row: StoredRow) => T) => rows.map(value);
-  await sql`
-    insert into records (account_id, id, kind, revision, written_at, links, content)
-    select ${account.id}, id, kind, revision, written_at, string_to_array(links, ' '), content
-    from unnest(
-      ${column((row) => row.id)}::uuid[],
-      ${column((row) => row.kind)}::text[],
-      ${column((row) => row.revision)}::bigint[],
-      ${column((row) => row.writtenAt)}::bigint[],
-      ${column((row) =>
-        linksOf(row)
-          .map((target) => linkKey(row.kind, target))
-          .join(' '),
-      )}::text[],
-      ${column(({ kind, id, data }) => data && sealJson(account.key, `${kind}/${id}`, data))}::bytea[]
-    ) as given (id, kind, revision, written_at, links, content)
-    on conflict (account_id, id) do update set
-      revision = excluded.revision, written_at = excluded.written_at,
-      links = excluded.links, content = excluded.content
-  `.execute(db);
+  for (const chunk of chunks(rows, ROWS_A_STATEMENT)) {
+    const values = chunk.map((row) => {
+      const { kind, id, data, revision, writtenAt } = row;
+      const links = linksOf(row).map((target) => linkKey(kind, target));
+      return [
+        account.id,
+        id,
+        kind,
+        revision,
+        writtenAt,
+        links,
+        data && sealJson(account.key, `${kind}/${id}`, data),
+      ];
+    });
+    let parameter = 0;
+    const statement = `
+      insert into records (account_id, id, kind, revision, written_at, links, content)
+      values ${values.map((row) => `(${row.map(() => `$${++parameter}`).join()})`).join()}
+      on conflict (account_id, id) do update set
+        revision = excluded.revision, written_at = excluded.written_at,
+        links = excluded.links, content = excluded.content`;
+    await db.executeQuery(CompiledQuery.raw(statement, values.flat()));
+  }
 }
