@@ -33,7 +33,9 @@ export async function openJournalOf(meeting: Meeting) {
   // If she has just deleted this meeting's entry, she now wants a new one.
   stopOfferingUndo();
   const { id, stored } = await db.read(async (reader) => {
-    const entryId = await entryIdFor(reader, meeting.id, meeting.clientIds);
+    // A screen that has just come back into view may still show the meeting as it was.
+    const { clientIds } = (await recordById(reader, 'meeting', meeting.id)) ?? meeting;
+    const entryId = await entryIdFor(reader, meeting.id, clientIds);
     return { id: entryId, stored: await recordById(reader, 'entry', entryId) };
   });
   if (stored || mayEdit())
