@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { meetingForm, type MeetingForm as Values } from '@/domain/forms/meeting';
-import { meetingTypes, type Booking, type Client } from '@/domain/records';
+import { type Booking, type Client } from '@/domain/records';
 import { usePeople } from '@/hooks/use-people';
 import { useTimeZone } from '@/hooks/use-practice';
 import { useSchemaForm } from '@/hooks/use-schema-form';
@@ -9,7 +9,7 @@ import { ClientsField } from '../clients/clients-field';
 import { FormScreen } from '../common/form-screen';
 import { Row } from '../common/layout';
 import { FormDay, FormTime } from '../fields/date-fields';
-import { FormChoice } from '../fields/form-choice';
+import { FormMeetingType } from '../fields/form-meeting-type';
 import { FormText, plainText } from '../fields/text-field';
 import { ClientTime } from '../meetings/client-time';
 import { BillingFields } from './billing-fields';
@@ -53,14 +53,7 @@ export function MeetingForm({ values, own, inquirer, ...screen }: Props) {
       form={form}
       footer={timing && <ClashWarning booking={timing} ownId={own?.id} />}
     >
-      <FormChoice
-        wraps
-        control={control}
-        name="type"
-        label={t('booking.type')}
-        options={meetingTypes}
-        labelOf={(type) => t(`meetingType.${type}`)}
-      />
+      <FormMeetingType control={control} name="type" />
       {typed.type !== 'client' && (
         <FormText
           control={control}

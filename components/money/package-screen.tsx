@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { packageForm } from '@/domain/forms/money';
 import { isFromPackage } from '@/domain/money/charges';
-import { meetingTypes, type Client } from '@/domain/records';
+import { type Client } from '@/domain/records';
 import { startOfDay } from '@/domain/time/zones';
 import { useLive } from '@/hooks/use-live';
 import { useToday } from '@/hooks/use-now';
@@ -16,7 +16,7 @@ import { FormScreen } from '../common/form-screen';
 import { Row } from '../common/layout';
 import { LoadedScreen } from '../common/loaded';
 import { FormDay } from '../fields/date-fields';
-import { FormChoice } from '../fields/form-choice';
+import { FormMeetingType } from '../fields/form-meeting-type';
 import { FormText } from '../fields/text-field';
 import { ChangePreview } from './change-preview';
 
@@ -68,14 +68,7 @@ function PackageForm({ client }: { client: Client }) {
         />
       </Row>
       <FormDay control={control} name="paidOn" label={t('money.paidOn')} hint={t('package.hint')} />
-      <FormChoice
-        wraps
-        control={control}
-        name="meetingType"
-        label={t('booking.type')}
-        options={meetingTypes}
-        labelOf={(type) => t(`meetingType.${type}`)}
-      />
+      <FormMeetingType control={control} name="meetingType" />
       <ChangePreview
         action={typed ? actionFor(typed) : null}
         whenNone={t('package.nothingBooked')}

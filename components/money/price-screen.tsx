@@ -4,7 +4,6 @@ import { present } from '@/domain/collections';
 import { priceForm } from '@/domain/forms/money';
 import { chargesOf } from '@/domain/money/charges';
 import { totalOf } from '@/domain/money/totals';
-import { meetingTypes } from '@/domain/records';
 import { monthOf, plusMonths } from '@/domain/time/days';
 import { startOfDay } from '@/domain/time/zones';
 import { useToday } from '@/hooks/use-now';
@@ -16,7 +15,7 @@ import { ClientsField } from '../clients/clients-field';
 import { FormScreen } from '../common/form-screen';
 import { Row } from '../common/layout';
 import { FormDay } from '../fields/date-fields';
-import { FormChoice } from '../fields/form-choice';
+import { FormMeetingType } from '../fields/form-meeting-type';
 import { FormText } from '../fields/text-field';
 import { ChangePreview } from './change-preview';
 
@@ -54,14 +53,7 @@ export function PriceScreen({ client }: { client?: string }) {
         />
         <FormDay fill control={control} name="from" label={t('price.from')} />
       </Row>
-      <FormChoice
-        wraps
-        control={control}
-        name="meetingType"
-        label={t('booking.type')}
-        options={meetingTypes}
-        labelOf={(type) => t(`meetingType.${type}`)}
-      />
+      <FormMeetingType control={control} name="meetingType" />
       <ChangePreview
         action={typed ? actionFor(typed) : null}
         whenNone={t('price.none')}
