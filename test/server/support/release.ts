@@ -1,5 +1,4 @@
 import { spawn } from 'node:child_process';
-import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { cp, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -9,6 +8,7 @@ import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import { ensureDatabase } from '@/dev/postgres';
 import { startInbox } from '@/dev/stand-ins/inbox';
 import { startProcessor } from '@/dev/stand-ins/processor';
+import { releaseSettings } from '../../support/release-settings';
 import { throwawayStorage } from '../../support/server';
 
 /** Bundles the server once for a test file. Each call of the result is a fresh installation. */
@@ -41,17 +41,9 @@ async function install(dist) {
   const inbox = await startInbox();
   const processor = await startProcessor();
   const settings = {
-    ...storage,
-    MASTER_KEY: randomBytes(32).toString('hex'),
-    PORT: '0',
-    PUBLIC_URL: 'https://kreslo.test',
-    SMTP_URL: inbox.smtpUrl,
-    MAIL_FROM: 'hello@kreslo.test',
-    OPERATOR_NAME: 'Operator',
-    OPERATOR_CONTACT: 'hello@kreslo.test',
+    ...releaseSettings(storage, inbox),
     ANALYSIS_URL: `${processor.url}/v1`,
     ANALYSIS_MODEL: 'stand-in',
-    PGPASSWORD: process.env.PGPASSWORD,
   };
   const started = [];
   onTestFinished(async () => {
