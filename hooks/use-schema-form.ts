@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { problemName } from '@/domain/forms/fields';
 
 export const useSchemaForm = <Input extends FieldValues, Output>(

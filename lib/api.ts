@@ -1,5 +1,5 @@
 import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import type {
   codeRequest,
   confirmationRequest,

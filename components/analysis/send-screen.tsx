@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { z } from 'zod';
+import * as z from 'zod';
 import { creditsOf } from '@/domain/api/account';
 import { analysisTextProblem } from '@/domain/api/services';
 import { toggled, unique } from '@/domain/collections';

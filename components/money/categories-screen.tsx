@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
+import * as z from 'zod';
 import { layout } from '@/constants/theme';
 import type { Category } from '@/domain/records';
 import { name as nameField } from '@/domain/records/fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { isUnmarked } from '@/domain/calendar/meetings';
 import { present } from '@/domain/collections';
 import { paymentStates } from '@/domain/money/charges';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { packageForm } from '@/domain/forms/money';
 import { isFromPackage } from '@/domain/money/charges';
 import { type Client } from '@/domain/records';

@@ -1,5 +1,5 @@
 import { useWatch } from 'react-hook-form';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { present } from '@/domain/collections';
 import { priceForm } from '@/domain/forms/money';
 import { chargesOf } from '@/domain/money/charges';

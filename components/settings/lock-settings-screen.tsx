@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as z from 'zod';
 import { useSchemaForm } from '@/hooks/use-schema-form';
 import { useSubmit } from '@/hooks/use-submit';
 import { setPreferences } from '@/lib/editing';

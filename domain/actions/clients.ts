@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { soleClientOf, withoutClient } from '../calendar/meetings';
 import { limits } from '../limits';
 import { chargesOf, isDirect } from '../money/charges';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Workspace } from './workspace';
 
 /** An action's only clock and only source of fresh ids, so that every side applies it alike. */

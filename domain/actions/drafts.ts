@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { draftFields } from '../records';
 import * as field from '../records/fields';
 import { defineAction } from './define';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { unique } from '../collections';
 import { conflictedCopyId, summaryId, textHash } from '../ids';
 import { limits } from '../limits';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { idsIn } from '../ids';
 import * as field from '../records/fields';
 import { attachmentActions } from './attachments';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { convertedClientId, firstMeetingId } from '../ids';
 import { contactsIn } from '../people/contacts';
 import { blankClient, booking, inquiryFields, type Inquiry, type InquiryFields } from '../records';

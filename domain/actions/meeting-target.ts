@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { newMeeting, planOf, reconciled } from '../calendar/meetings';
 import { occurrenceAt } from '../calendar/occurrences';
 import { occurrenceId } from '../ids';

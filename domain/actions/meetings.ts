@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { billingOf, newMeeting, reconciled, sharesAddUp } from '../calendar/meetings';
 import { newSeries } from '../calendar/series';
 import { filterValues, withoutKey } from '../collections';

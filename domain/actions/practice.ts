@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { dismissalId, PAGE_ID, SETTINGS_ID } from '../ids';
 import { pageFields, settingsFields } from '../records';
 import { defineAction } from './define';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { billingOf, reconciled, sharesAddUp } from '../calendar/meetings';
 import { exceptionsToMove, moved } from '../calendar/moving';
 import { meetingAt, placeAt } from '../calendar/occurrences';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import * as field from '../records/fields';
 
 export const MONTHLY_CREDITS = 10;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Every refusal of the API has its own name. The app words them; the text here is for programs. */
 export const apiErrors = {

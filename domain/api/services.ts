@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { limits } from '../limits';
 import { analysisKinds, draftLine } from '../records';
 import * as field from '../records/fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { refusalReasons } from '../actions/refusal';
 import { limits } from '../limits';
 import { kinds, recordSchemas, type SyncedRow } from '../records';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { present, unique } from '../collections';
 import { limits } from '../limits';
 import { contactsIn } from '../people/contacts';

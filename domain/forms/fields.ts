@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { present } from '../collections';
 import { parseAmount } from '../money/amounts';
 import { kopecks } from '../records/fields';

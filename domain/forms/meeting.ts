@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { reconciled, sharesAddUp } from '../calendar/meetings';
 import { interval, meetingType, plan, seriesCount, type Booking, type SeriesEnd } from '../records';
 import * as field from '../records/fields';

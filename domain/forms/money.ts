@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { limits } from '../limits';
 import { parsePercent } from '../money/amounts';
 import { expenseFields, meetingType, packageFields, settingsFields, timeOff } from '../records';

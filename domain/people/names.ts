@@ -4,8 +4,10 @@ import { phoneMatches } from './phones';
 
 export type Named = { name: string; alias?: string | null };
 
-const russianOrder = new Intl.Collator('ru');
-export const byName = (a: Named, b: Named) => russianOrder.compare(a.name, b.name);
+/** Made at first use, since loading its tables would hold up every start. */
+let russianOrder: Intl.Collator | undefined;
+export const byName = (a: Named, b: Named) =>
+  (russianOrder ??= new Intl.Collator('ru')).compare(a.name, b.name);
 
 export const initialsOf = (name: string) =>
   plainText(name)

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { present, unique } from '../collections';
 import { builtInCategoryId } from '../ids';
 import { meeting, series, timeOff } from './calendar';

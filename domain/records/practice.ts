@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { PAGE_ID, SETTINGS_ID } from '../ids';
 import { limits } from '../limits';
 import * as field from './fields';

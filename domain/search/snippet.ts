@@ -1,4 +1,4 @@
-import { fold, plainText } from './letters';
+import { foldPlain, plainText } from './letters';
 import { SHORTEST_INFLECTED, WORD, type Term } from './words';
 
 export type Snippet = { text: string; marked: boolean }[];
@@ -20,16 +20,28 @@ const isMatch = (terms: readonly Term[], word: string) =>
 const isTelling = ({ prefixes }: Term) =>
   prefixes.some((prefix) => prefix.length >= SHORTEST_INFLECTED);
 
+/** The matches that one passage has room for, from the first on. */
+function firstMatches(folded: string, terms: readonly Term[]) {
+  const spellings = terms.flatMap(({ prefixes, forms }) => [...prefixes, ...forms]);
+  const earliest = Math.min(
+    ...spellings.map((each) => folded.indexOf(each)).filter((at) => at >= 0),
+  );
+  // No word before this can match, and walking through them all is most of a search's time.
+  const skipped = folded.lastIndexOf(' ', earliest) + 1;
+  const matches: { start: number; end: number }[] = [];
+  for (const { 0: word, index } of folded.slice(skipped).matchAll(WORD)) {
+    const start = skipped + index;
+    if (matches[0] && start > matches[0].start + LENGTH - LEAD) break;
+    if (isMatch(terms, word)) matches.push({ start, end: start + word.length });
+  }
+  return matches;
+}
+
 /** A short passage around the first match, cut at spaces, with each match marked. */
 export function snippetOf(source: string, typed: readonly Term[]): Snippet {
   const terms = typed.some(isTelling) ? typed.filter(isTelling) : typed;
   const text = plainText(source);
-  const folded = fold(source);
-  const matches: { start: number; end: number }[] = [];
-  for (const { 0: word, index } of folded.matchAll(WORD)) {
-    if (matches[0] && index > matches[0].start + LENGTH - LEAD) break;
-    if (isMatch(terms, word)) matches.push({ start: index, end: index + word.length });
-  }
+  const matches = firstMatches(foldPlain(text), terms);
 
   const first = matches[0]?.start ?? 0;
   const from = first <= LEAD ? 0 : first - LEAD + text.slice(first - LEAD, first).search(/\s/) + 1;

@@ -31,20 +31,28 @@ test('a failed migration leaves nothing of itself', async () => {
     Database.open(store, [FIRST, SECOND, ['delete from notes', 'not sql']]),
   ).rejects.toThrow('syntax error');
   expect(store.close).toHaveBeenCalled();
-  expect(await store.run(statements('pragma user_version'))).toEqual([{ user_version: 1 }]);
-  expect(await store.run(statements('select * from notes'))).toEqual([{ text: 'kept' }]);
+  expect(await store.run(statements('pragma user_version'))).toEqual([[{ user_version: 1 }]]);
+  expect(await store.run(statements('select * from notes'))).toEqual([[{ text: 'kept' }]]);
 });
 
 test('a store of a newer format is refused and left as it is', async () => {
   const { store } = await withOneNote();
   await Database.open(store, [FIRST, SECOND]);
   await expect(Database.open(store, [FIRST])).rejects.toThrow(StoreTooNew);
-  expect(await store.run(statements('pragma user_version'))).toEqual([{ user_version: 2 }]);
+  expect(await store.run(statements('pragma user_version'))).toEqual([[{ user_version: 2 }]]);
 });
 
 test.each([
   ['a statement fails', async (tx) => addNote(tx, null)],
   ['the work throws', (tx) => notesOf(tx).then(() => Promise.reject(new Error('failed')))],
+  [
+    'a write that was sent ahead fails',
+    async (tx) => {
+      addNote(tx, null);
+      await tx.sendAhead();
+      addNote(tx, 'after');
+    },
+  ],
   [
     'the work swallows a failure',
     async (tx) => {
@@ -81,6 +89,16 @@ test('a reader never sees half of a write', async () => {
   expect(await reading).toHaveLength(3);
 });
 
+test('reads that are asked for together share a call, and each gets its own rows', async () => {
+  const { store, db } = await withOneNote();
+  const run = vi.spyOn(store, 'run');
+  const answers = await db.read((reader) =>
+    Promise.all([notesOf(reader), reader.first({ sql: 'select 2 as two' })]),
+  );
+  expect(answers).toEqual([[{ text: 'kept' }], { two: 2 }]);
+  expect(run).toHaveBeenCalledOnce();
+});
+
 test('a rehearsal reports a write and keeps none of it', async () => {
   const { db } = await withOneNote();
   const seen = await db.rehearse((tx) => {
@@ -95,6 +113,7 @@ test('closing finishes the writes already asked for and refuses later ones', asy
   const { store, db } = await withOneNote();
   void db.write(async (tx) => addNote(tx, 'last'));
   await db.close();
-  expect(await store.run(statements('select * from notes'))).toHaveLength(2);
+  const [notes] = await store.run(statements('select * from notes'));
+  expect(notes).toHaveLength(2);
   await expect(db.write(async (tx) => addNote(tx, 'late'))).rejects.toThrow('closed');
 });

@@ -1,5 +1,5 @@
 import type { Compilable } from 'kysely';
-import { statements, type Driver, type Statement } from './driver';
+import { shortLog, statements, type Driver, type Rows, type Statement } from './driver';
 import { migrations } from './schema';
 
 type Query<Row = unknown> = Compilable<Row> | Statement;
@@ -13,6 +13,7 @@ export class Transaction {
   changedRecords = false;
   private waiting: Statement[] = [];
   private running: Promise<unknown> = Promise.resolve();
+  private nextCall: Promise<Rows[]> | undefined;
 
   constructor(private readonly driver: Driver) {}
 
@@ -21,19 +22,34 @@ export class Transaction {
     this.waiting.push(compiled(write));
   }
 
-  /** After one failure every later call fails too, so nothing runs outside the transaction. */
-  all<Row>(read: Query<Row>) {
-    const batch = [...this.waiting, compiled(read)];
-    this.waiting = [];
-    return (this.running = this.running.then(() => this.driver.run(batch))) as Promise<Row[]>;
+  /** Reads that are asked for together share one call to the driver. */
+  async all<Row>(read: Query<Row>) {
+    const place = this.waiting.push(compiled(read)) - 1;
+    return (await this.send())[place] as Row[];
   }
 
   async first<Row>(read: Query<Row>): Promise<Row | undefined> {
     return (await this.all(read))[0];
   }
 
+  /** Resolves once the writes so far are handed over, so that SQLite works while more are prepared. */
+  async sendAhead() {
+    const earlier = this.running;
+    this.send().catch(() => {});
+    await earlier;
+  }
+
   settled() {
     return this.running.catch(() => {});
+  }
+
+  /** After one failure every later call fails too, so nothing runs outside the transaction. */
+  private send() {
+    return (this.running = this.nextCall ??=
+      this.running.then(() => {
+        this.nextCall = undefined;
+        return this.driver.run(this.waiting.splice(0));
+      }));
   }
 }
 
@@ -53,7 +69,9 @@ export class Database {
   static async open(driver: Driver, steps = migrations) {
     const db = new Database(driver);
     try {
-      const [pragma] = await driver.run(statements('pragma user_version'));
+      const pragma = await db.read((reader) =>
+        reader.first<{ user_version: number }>({ sql: 'pragma user_version' }),
+      );
       const version = Number(pragma?.user_version);
       if (version > steps.length) throw new StoreTooNew();
       if (version < steps.length) {
@@ -99,7 +117,10 @@ export class Database {
 
   /** Empties the write-ahead log, which otherwise keeps its size and old versions of pages. */
   checkpoint() {
-    return this.inTurn((tx) => tx.all({ sql: 'pragma wal_checkpoint(truncate)' }));
+    return this.inTurn((tx) => {
+      tx.run(shortLog);
+      return tx.all({ sql: 'pragma wal_checkpoint(truncate)' });
+    });
   }
 
   close() {

@@ -4,7 +4,7 @@ import { END_OF_TIME, startOfSlot } from '@/domain/calendar/occurrences';
 import { present, unique } from '@/domain/collections';
 import { chargesIn, isDirect } from '@/domain/money/charges';
 import { linksOf, type Inquiry, type Kind, type Meeting, type Row } from '@/domain/records';
-import { DAY, yearOf } from '@/domain/time/days';
+import { yearOf } from '@/domain/time/days';
 
 export const labels = {
   link: (kind: Kind, target: string) => `${kind}/${target}`,
@@ -15,7 +15,7 @@ export const labels = {
   conflicted: 'conflicted',
 };
 
-export const counters = { rows: 'rows', held: 'held/', inquiries: 'inquiries/' };
+export const counters = { held: 'held/', inquiries: 'inquiries/' };
 
 const moneyLabels = (meeting: Meeting) =>
   chargesIn([meeting], 'income').map(({ state, payment }) =>
@@ -103,24 +103,3 @@ export function searchTextOf({ kind, data }: Row) {
       return '';
   }
 }
-
-const shelves: Partial<Record<Kind, number>> = {
-  client: 1,
-  series: 2,
-  meeting: 3,
-  inquiry: 4,
-  attachment: 5,
-  draft: 6,
-  entry: 7,
-};
-const SEQS_A_DAY = 2 ** 27;
-const SEQS_A_SHELF = 2 ** 16 * SEQS_A_DAY;
-
-/**
- * A row's place in the file: by kind, then by day. A month then lies in a few pages, and the
- * search index yields the newest matches first without sorting all of them.
- */
-export const seqFor = (kind: Kind, at: number | null, serial: number) =>
-  (shelves[kind] ?? 0) * SEQS_A_SHELF +
-  Math.max(0, Math.floor((at ?? 0) / DAY)) * SEQS_A_DAY +
-  serial;

@@ -4,9 +4,9 @@ import { byId, unique } from '@/domain/collections';
 import type { Kind, Records, Row } from '@/domain/records';
 import type { Reader } from './database';
 import { labels } from './indexing';
-import { listOf, query } from './schema';
+import { listOf, query, type Tables } from './schema';
 
-type Stored = { id: string; kind: Kind; data: string | null };
+export type Stored = { id: string; kind: Kind; data: string | null };
 
 export const parseRow = ({ id, kind, data }: Stored) =>
   ({ kind, id, data: data && JSON.parse(data) }) as Row;
@@ -32,16 +32,18 @@ export async function readRecords<K extends Kind>(
   return (await reader.all(select)).map(({ data }) => JSON.parse(data!) as Records[K]);
 }
 
+/** Spelled out, since nearly every read and save needs it, and building costs as much as running. */
+export const storedByIds = async (reader: Reader, ids: string[]) =>
+  ids.length
+    ? reader.all<Tables['records']>({
+        sql: 'select * from records where id in (select value from json_each(?))',
+        parameters: [JSON.stringify(ids)],
+      })
+    : [];
+
 export function rowSource(reader: Reader): RowSource {
   return {
-    async byIds(ids) {
-      if (!ids.length) return [];
-      const select = query
-        .selectFrom('records')
-        .select(['id', 'kind', 'data'])
-        .where('id', 'in', listOf(ids));
-      return (await reader.all(select)).map(parseRow);
-    },
+    byIds: async (ids) => (await storedByIds(reader, ids)).map(parseRow),
     async linkedTo(kind, ids) {
       if (!ids.length) return [];
       const linked = query

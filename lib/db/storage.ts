@@ -1,6 +1,13 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseAsync, type SQLiteBindValue } from 'expo-sqlite';
-import { durabilityPragmas, keyPragma, NotEncrypted, statements, type Driver } from './driver';
+import {
+  durabilityPragmas,
+  keyPragma,
+  NotEncrypted,
+  statements,
+  type Driver,
+  type Rows,
+} from './driver';
 
 export type Storage = {
   /** False while another browser tab has the store. */
@@ -22,10 +29,10 @@ async function connect(name: string): Promise<Driver> {
   });
   return {
     async run(batch) {
-      let rows: Record<string, unknown>[] = [];
+      const results: Rows[] = [];
       for (const { sql, parameters = [] } of batch)
-        rows = await db.getAllAsync(sql, parameters as SQLiteBindValue[]);
-      return rows;
+        results.push(await db.getAllAsync(sql, parameters as SQLiteBindValue[]));
+      return results;
     },
     close: () => db.closeAsync(),
   };
@@ -40,8 +47,8 @@ export const storage: Storage = {
     const driver = await connect(FILE_NAME);
     try {
       // Plain SQLite, as in Expo Go, takes a key without a word and ignores it.
-      const cipher = await driver.run(statements(keyPragma(hexKey), 'pragma cipher_version'));
-      if (!cipher.length) throw new NotEncrypted();
+      const [, cipher] = await driver.run(statements(keyPragma(hexKey), 'pragma cipher_version'));
+      if (!cipher?.length) throw new NotEncrypted();
       await driver.run(durabilityPragmas);
       return driver;
     } catch (error) {

@@ -36,8 +36,9 @@ export async function openWasmDriver(
       let columns: string[] | undefined;
       while ((await sqlite.step(statement)) === SQLITE_ROW) {
         columns ??= sqlite.column_names(statement);
+        const values = sqlite.row(statement);
         const row: Record<string, unknown> = {};
-        columns.forEach((name, index) => (row[name] = sqlite.column(statement, index)));
+        columns.forEach((name, index) => (row[name] = values[index]));
         rows.push(row);
       }
       return rows;
@@ -50,9 +51,9 @@ export async function openWasmDriver(
 
   return {
     async run(batch) {
-      let rows: Record<string, unknown>[] = [];
-      for (const statement of batch) rows = await execute(statement);
-      return rows;
+      const results = [];
+      for (const statement of batch) results.push(await execute(statement));
+      return results;
     },
     async close() {
       for (const statement of prepared.values()) await sqlite.finalize(statement);

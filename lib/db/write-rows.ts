@@ -1,11 +1,12 @@
-import { sql, type Insertable } from 'kysely';
+import type { Insertable } from 'kysely';
 import { byId, chunks } from '@/domain/collections';
 import type { Row } from '@/domain/records';
-import { indexedWords } from '@/domain/search/words';
 import type { Transaction } from './database';
-import { counters, indexOf, seqFor } from './indexing';
-import { parseRow } from './records';
-import { listOf, query, searchKinds, searchTableOf, type SearchKind, type Tables } from './schema';
+import { indexOf } from './indexing';
+import { placesFor } from './placing';
+import { parseRow, storedByIds } from './records';
+import { query, type SearchKind, type Tables } from './schema';
+import { addWords, removeWords } from './search-index';
 
 /** A row with no revision is a local change. An `absent` one is taken away with no tombstone. */
 export type RowWrite = Row & { revision?: number; absent?: boolean };
@@ -29,36 +30,28 @@ function insertAll<Table extends keyof Tables>(
   }
 }
 
-async function readStored(tx: Transaction, ids: string[]) {
-  const stored = byId(
-    await tx.all(query.selectFrom('records').selectAll().where('id', 'in', listOf(ids))),
-  );
-  const serial =
-    stored.size < ids.length &&
-    (await tx.first(
-      query.selectFrom('counters').select('value').where('name', '=', counters.rows),
-    ));
-  return { stored, lastSerial: serial ? serial.value : 0 };
-}
-
-/** The only way rows change. It keeps labels, counters and the search index in step with them. */
-export async function writeRows(tx: Transaction, writes: readonly RowWrite[]) {
-  if (!writes.length) return;
+/** Each write that is news, with its place and with what was and is now derived from the row. */
+async function plan(tx: Transaction, writes: readonly RowWrite[]) {
   const latest = byId(writes);
-  const { stored, lastSerial } = await readStored(tx, [...latest.keys()]);
-  const records: Tables['records'][] = [];
-  const labels: Tables['labels'][] = [];
-  const texts: { kind: SearchKind; seq: number; text: string }[] = [];
-  const counts = new Map<string, number>();
-  const count = (name: string, step: number) =>
-    counts.set(name, (counts.get(name) ?? 0) + step).get(name)!;
-
-  for (const row of latest.values()) {
+  const stored = byId(await storedByIds(tx, [...latest.keys()]));
+  const steps = [...latest.values()].flatMap((row) => {
     const old = stored.get(row.id);
-    if (old && row.revision !== undefined && row.revision <= old.revision) continue;
-    const [was, now] = [indexOf(old && parseRow(old)), indexOf(row)];
-    const seq = old?.seq ?? seqFor(row.kind, now.at, lastSerial + count(counters.rows, 1));
+    if (old && row.revision !== undefined && row.revision <= old.revision) return [];
+    return [{ row, old, was: indexOf(old && parseRow(old)), now: indexOf(row) }];
+  });
+  const places = await placesFor(
+    tx,
+    steps.flatMap(({ row: { id, kind }, old, now: { at } }) => (old ? [] : [{ id, kind, at }])),
+  );
+  return steps
+    .map((step) => ({ ...step, seq: step.old?.seq ?? places.get(step.row.id)! }))
+    .sort((a, b) => a.seq - b.seq);
+}
+type Step = Awaited<ReturnType<typeof plan>>[number];
 
+function writeRecords(tx: Transaction, steps: Step[]) {
+  const records: Tables['records'][] = [];
+  for (const { row, old, now, seq } of steps) {
     if (row.absent) tx.run(query.deleteFrom('records').where('seq', '=', seq));
     else {
       const revision = row.revision ?? old?.revision ?? 0;
@@ -73,7 +66,18 @@ export async function writeRows(tx: Transaction, writes: readonly RowWrite[]) {
         data,
       });
     }
+  }
+  insertAll(
+    tx,
+    'records',
+    records,
+    'on conflict (seq) do update set kind = excluded.kind, revision = excluded.revision, at = excluded.at, until = excluded.until, data = excluded.data',
+  );
+}
 
+function writeLabels(tx: Transaction, steps: Step[]) {
+  const labels: Tables['labels'][] = [];
+  for (const { was, now, seq } of steps) {
     const kept = was.at === now.at ? was.labels.filter((label) => now.labels.includes(label)) : [];
     for (const label of was.labels) {
       if (kept.includes(label)) continue;
@@ -87,43 +91,50 @@ export async function writeRows(tx: Transaction, writes: readonly RowWrite[]) {
     }
     for (const label of now.labels)
       if (!kept.includes(label)) labels.push({ label, at: now.at!, seq });
+  }
+  insertAll(tx, 'labels', labels);
+}
 
+function writeCounters(tx: Transaction, steps: Step[]) {
+  const counts = new Map<string, number>();
+  const count = (name: string, by: number) => counts.set(name, (counts.get(name) ?? 0) + by);
+  for (const { was, now } of steps) {
     for (const name of was.counted) count(name, -1);
     for (const name of now.counted) count(name, 1);
-
-    if (was.text === now.text) continue;
-    if (was.text) {
-      const table = searchTableOf(old!.kind as SearchKind);
-      tx.run(query.deleteFrom(table).where('rowid', '=', asInteger(seq)));
-    }
-    if (now.text) texts.push({ kind: row.kind as SearchKind, seq, text: now.text });
   }
-
-  insertAll(
-    tx,
-    'records',
-    records.sort((a, b) => a.seq - b.seq),
-    'on conflict (seq) do update set kind = excluded.kind, revision = excluded.revision, at = excluded.at, until = excluded.until, data = excluded.data',
-  );
-  insertAll(tx, 'labels', labels);
-  const steps = [...counts].flatMap(([name, value]) => (value ? [{ name, value }] : []));
   insertAll(
     tx,
     'counters',
-    steps,
+    [...counts].flatMap(([name, value]) => (value ? [{ name, value }] : [])),
     'on conflict (name) do update set value = value + excluded.value',
   );
-  // FTS5 writes a new segment whenever a rowid falls, and after every statement of several rows.
-  for (const { kind, seq, text } of texts.sort((a, b) => a.seq - b.seq))
-    insertAll(tx, searchTableOf(kind), [{ rowid: seq, words: indexedWords(text) }]);
-  tx.changedRecords = true;
 }
 
-/** Drivers bind large numbers as floats, which FTS5 does not take for rowids. */
-const asInteger = (value: number) => sql<number>`cast(${value} as integer)`;
+/** SQLite stores each portion while the next is being prepared. */
+async function inPortions(tx: Transaction, steps: Step[], write: (portion: Step[]) => void) {
+  for (const portion of chunks(steps, ROWS_A_STATEMENT)) {
+    write(portion);
+    if (portion.length < steps.length) await tx.sendAhead();
+  }
+}
 
-/** A deleted row's words stay in the index, unseen, until its segments are merged. */
-export function purgeDeletedWords(tx: Transaction) {
-  for (const table of searchKinds.map(searchTableOf))
-    tx.run({ sql: `insert into ${table} (${table}) values ('optimize')` });
+/** The only way rows change. It keeps labels, counters and the search index in step with them. */
+export async function writeRows(tx: Transaction, writes: readonly RowWrite[]) {
+  if (!writes.length) return;
+  const steps = await plan(tx, writes);
+  await inPortions(tx, steps, (portion) => {
+    writeRecords(tx, portion);
+    writeLabels(tx, portion);
+  });
+  writeCounters(tx, steps);
+
+  // FTS5 writes a new segment whenever a rowid falls, and after every statement of several rows.
+  const reworded = steps.filter(({ was, now }) => was.text !== now.text);
+  for (const { old, was, seq } of reworded)
+    if (was.text) removeWords(tx, old!.kind as SearchKind, seq);
+  await inPortions(tx, reworded, (portion) => {
+    for (const { row, now, seq } of portion)
+      if (now.text) addWords(tx, row.kind as SearchKind, seq, now.text);
+  });
+  tx.changedRecords = true;
 }

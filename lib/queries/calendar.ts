@@ -19,15 +19,12 @@ export type Schedule = Awaited<ReturnType<typeof readSchedule>>;
 /** Includes a meeting that began the evening before and runs past midnight. */
 export async function readSchedule(reader: Reader, days: DayRange, timeZone: string) {
   const span = spanOfDays(days, timeZone);
-  const meetings = (await meetingsIn(reader, { ...span, start: span.start - DAY })).filter(
-    (meeting) => intersects(meeting, span),
-  );
-  return {
-    days,
-    meetings,
-    timeOff: await timeOffIn(reader, days),
-    people: await peopleOf(reader, meetings),
-  };
+  const [around, timeOff] = await Promise.all([
+    meetingsIn(reader, { ...span, start: span.start - DAY }),
+    timeOffIn(reader, days),
+  ]);
+  const meetings = around.filter((meeting) => intersects(meeting, span));
+  return { days, meetings, timeOff, people: await peopleOf(reader, meetings) };
 }
 
 export async function readAgenda(

@@ -47,7 +47,6 @@ export const readClient = (reader: Reader, id: string | undefined) =>
 export type ClientListRow = { client: Client; sessionsHeld: number; nextStart: number | null };
 
 export async function readClientList(reader: Reader, now: number): Promise<ClientListRow[]> {
-  // In this order, the series are expanded while SQLite is reading the clients.
   const [next, clients, held] = await Promise.all([
     readNextStarts(reader, now),
     readClients(reader),

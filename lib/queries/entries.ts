@@ -19,7 +19,7 @@ import {
 } from '../db/records';
 import { listOf, query } from '../db/schema';
 import { meetingByKey, meetingsIn, meetingsOfClient } from './meetings';
-import { peopleOf } from './people';
+import { peopleOf, type People } from './people';
 
 /** An entry is dated by its meeting, which is how she remembers it. */
 export const entryTime = (entry: Entry, meetings: ReadonlyMap<string, Meeting>) =>
@@ -67,12 +67,15 @@ export async function withAttachmentCounts(
 
 /** What it takes to title and date a list of entries. */
 export async function contextOfEntries(reader: Reader, entries: Entry[]) {
-  const meetings = await recordsByIds(
-    reader,
-    'meeting',
-    present(entries.map(({ meetingId }) => meetingId)),
+  const [meetings, owners] = await Promise.all([
+    recordsByIds(reader, 'meeting', present(entries.map(({ meetingId }) => meetingId))),
+    peopleOf(reader, entries),
+  ]);
+  const withOthers = [...meetings.values()].filter(({ clientIds }) =>
+    clientIds.some((id) => !owners.has(id)),
   );
-  return { meetings, people: await peopleOf(reader, [...entries, ...meetings.values()]) };
+  const people: People = new Map([...owners, ...(await peopleOf(reader, withOthers))]);
+  return { meetings, people };
 }
 export type EntryContext = Awaited<ReturnType<typeof contextOfEntries>>;
 

@@ -114,6 +114,11 @@ describe('a snippet', () => {
     expect(snippet.length).toBeLessThan(210);
   });
 
+  it('passes over a word that only contains what was typed', async () => {
+    await write(`Бессонница. ${filler}Видела (вещий-сон) дважды.`);
+    expect((await snippets('сон'))[0]).toMatch(/^….* Видела \(\[вещий-сон]\) дважды\.$/);
+  });
+
   it('marks the right letters after emoji and a dotted İ', async () => {
     await write('İzmir 🙂 и ёлка');
     expect(await snippets('елку')).toEqual(['İzmir 🙂 и [ёлка]']);

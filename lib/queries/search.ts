@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { byId } from '@/domain/collections';
 import { contactsIn } from '@/domain/people/contacts';
 import { looksLikePhone, phoneMatches } from '@/domain/people/phones';
@@ -7,8 +6,8 @@ import { snippetOf, type Snippet } from '@/domain/search/snippet';
 import { termsOf, type Term } from '@/domain/search/words';
 import type { Reader } from '../db/database';
 import { searchTextOf } from '../db/indexing';
-import { parseRow, readRecords, recordsByIds } from '../db/records';
-import { query, searchKinds, searchTableOf, type SearchKind } from '../db/schema';
+import { parseRow, readRecords, recordsByIds, type Stored } from '../db/records';
+import { searchKinds, searchTableOf, type SearchKind } from '../db/schema';
 import { contextOfEntries } from './entries';
 
 export { searchKinds, type SearchKind };
@@ -28,27 +27,21 @@ const matchOf = (terms: Term[]) =>
     )
     .join(' AND ');
 
+// SQLite allows a limit on one part of a union only inside a subquery.
+const newestIn = (table: string) =>
+  `select * from (select rowid from ${table} where ${table} match ?1 order by rowid desc limit ?2)`;
+
+const NEWEST_MATCHES = `
+  select id, kind, data from records
+  where seq in (${searchKinds.map(searchTableOf).map(newestIn).join(' union all ')})
+  order by seq desc`;
+
 async function byWords(reader: Reader, terms: Term[], count: number) {
   if (!terms.length) return [];
-  const match = matchOf(terms);
-  const newestOf = (kind: SearchKind) =>
-    query
-      .selectFrom(searchTableOf(kind))
-      .select('rowid')
-      .where(sql.table(searchTableOf(kind)), 'match', match)
-      .orderBy('rowid', 'desc')
-      .limit(count);
-  // SQLite allows a limit on one part of a union only inside a subquery.
-  const newest = searchKinds
-    .map((kind) => query.selectFrom(newestOf(kind).as('newest')).select('rowid'))
-    .reduce((all, next) => all.unionAll(next));
-  const rows = await reader.all(
-    query
-      .selectFrom('records')
-      .select(['id', 'kind', 'data'])
-      .where('seq', 'in', newest)
-      .orderBy('seq', 'desc'),
-  );
+  const rows = await reader.all<Stored>({
+    sql: NEWEST_MATCHES,
+    parameters: [matchOf(terms), count],
+  });
   return rows.map(parseRow).map((row) => {
     const snippet = snippetOf(searchTextOf(row), terms);
     return { kind: row.kind, id: row.id, record: row.data, snippet } as Hit;

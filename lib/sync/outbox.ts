@@ -15,7 +15,7 @@ import type { Transaction } from '../db/database';
 import { readLocals } from '../db/locals';
 import { workspaceOf } from '../db/records';
 import { listOf, query } from '../db/schema';
-import { purgeDeletedWords } from '../db/write-rows';
+import { purgeDeletedWords } from '../db/search-index';
 import type { Device } from '../device';
 import {
   changedIds,
@@ -81,7 +81,11 @@ export async function enqueue(
   if (!checked.success) throw new Refusal('invalid');
   // Applied as the server will read it, with no undefined field to blank a stored one.
   const json = JSON.stringify(checked.data);
-  const { clockOffset, user } = await readLocals(tx, 'clockOffset', 'user');
+  const rows = workspaceOf(tx);
+  const [{ clockOffset, user }] = await Promise.all([
+    readLocals(tx, 'clockOffset', 'user'),
+    rows.preload('id' in action ? [action.id] : []),
+  ]);
   const item: Item = {
     id: device.newId(),
     // The server would refuse for good a date outside the calendar.
@@ -89,11 +93,14 @@ export async function enqueue(
     action: JSON.parse(json),
   };
 
-  const changes = await applyItem(workspaceOf(tx), item);
+  const changes = await applyItem(rows, item);
   if (!changes.length) return changes;
-  await writeLocalChanges(tx, changes);
+  const [merged] = await Promise.all([
+    mergeSave(tx, item, changes, user?.accessUntil ?? 0),
+    writeLocalChanges(tx, changes),
+  ]);
   if (action.type === 'client.erase') purgeDeletedWords(tx);
-  if (!(await mergeSave(tx, item, changes, user?.accessUntil ?? 0))) {
+  if (!merged) {
     const rowIds = JSON.stringify(changedIds(changes));
     tx.run(
       query

@@ -3,9 +3,11 @@ import { sameJson } from '@/domain/collections';
 import { idsIn } from '@/domain/ids';
 import type { SyncedRow } from '@/domain/records';
 import type { Transaction } from '../db/database';
+import { longLog } from '../db/driver';
 import { readLocals, writeLocals } from '../db/locals';
 import { listOf, query } from '../db/schema';
-import { purgeDeletedWords, writeRows } from '../db/write-rows';
+import { purgeDeletedWords } from '../db/search-index';
+import { writeRows } from '../db/write-rows';
 import type { Device } from '../device';
 import { requeue } from './outbox';
 import { readOutbox, rebase, wholeOutbox } from './replay';
@@ -88,6 +90,7 @@ export async function backfillPage({ db, api }: Device) {
     const restored =
       parseCursor((await readLocals(tx, 'cursor')).cursor!).epoch !== parseCursor(cursor!).epoch;
     if (restored) return false;
+    tx.run(longLog);
     await takeIn(tx, rows);
     const oldest = rows.at(-1);
     writeLocals(tx, {

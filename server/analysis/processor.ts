@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { quotedLines } from '@/domain/analysis';
 import { present } from '@/domain/collections';
 import { draftLine, draftSections, type AnalysisKind } from '@/domain/records';

@@ -1,7 +1,7 @@
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
-import { z } from 'zod';
+import * as z from 'zod';
 import { errorReply } from '@/domain/api/errors';
 import { aboutReply } from '@/domain/api/services';
 import { PROTOCOL_VERSION } from '@/domain/api/sync';

@@ -9,7 +9,7 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
-import { z } from 'zod';
+import * as z from 'zod';
 import { Refusal } from '@/domain/actions';
 import { ApiError } from '@/domain/api/errors';
 import { PROTOCOL_HEADER, PROTOCOL_VERSION } from '@/domain/api/sync';

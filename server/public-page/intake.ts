@@ -1,5 +1,5 @@
 import type { FastifyRequest } from 'fastify';
-import { z } from 'zod';
+import * as z from 'zod';
 import { newInquiry } from '@/domain/actions/inquiries';
 import { ApiError } from '@/domain/api/errors';
 import { derivedId, PAGE_ID } from '@/domain/ids';

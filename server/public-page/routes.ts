@@ -1,6 +1,6 @@
 import formbody from '@fastify/formbody';
 import type { FastifyError } from 'fastify';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Context } from '../context';
 import { asApiError, done, open, type Api } from '../http/api';
 import { formPage, notFoundPage, problemPage, sentPage } from './html';

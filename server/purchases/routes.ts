@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { ApiError } from '@/domain/api/errors';
 import { purchaseReply, purchaseRequest } from '@/domain/api/services';
 import { HOUR } from '@/domain/time/days';

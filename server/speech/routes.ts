@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { ApiError } from '@/domain/api/errors';
 import { transcriptReply } from '@/domain/api/services';
 import { limits } from '@/domain/limits';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { DAY } from '@/domain/time/days';
 import { userOf, type Account } from '../accounts/account';
 import { withEntitlements } from '../credits/ledger';

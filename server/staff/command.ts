@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type * as z from 'zod';
 import type { Account } from '../accounts/account';
 import type { Storage } from '../db/database';
 import { SetupError, type StorageSettings } from '../settings';

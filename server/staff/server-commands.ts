@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
-import { z } from 'zod';
+import * as z from 'zod';
 import { rewrapKeys } from '../crypto/keyring';
 import { SERVERS_LOCK } from '../db/database';
 import type { Database } from '../db/schema';

@@ -14,5 +14,5 @@ export async function newStoredPractice() {
   const practice = await practiceOn((action, now) => dispatch(device, action, now));
   const read = (query, ...args) => device.db.read((reader) => query(reader, ...args));
   const meetings = () => read(meetingsIn, { start: 0, end: at('2028-02-01 00:00') });
-  return Object.assign(practice, { read, meetings });
+  return Object.assign(practice, { db: device.db, read, meetings });
 }

@@ -67,7 +67,7 @@ export class Phone {
   async look() {
     if (!this.#written) return;
     this.#written = false;
-    const [{ store }] = await this.disk.run(WHOLE_STORE);
+    const [[{ store }]] = await this.disk.run(WHOLE_STORE);
     if (store === this.view?.store) return;
     const { records, shadows, outbox, locals } = JSON.parse(store);
     const held = byId(records);
@@ -80,7 +80,7 @@ export class Phone {
 
   async wipe() {
     await this.launch();
-    const tables = await this.disk.run(
+    const [tables] = await this.disk.run(
       statements(
         "select name from pragma_table_list where type <> 'shadow' and name not like 'sqlite%'",
       ),

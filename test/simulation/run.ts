@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { z } from 'zod';
+import * as z from 'zod';
 import { withoutSafeguard } from './safeguards';
 import { simulate } from './simulate';
 

@@ -40,7 +40,7 @@ const storeWorker = {
       throw new NotEncrypted();
     driver = await openWasmDriver(module, 'kreslo.db');
     const [keyed] = await driver.run(statements(keyPragma(hexKey)));
-    if (keyed?.ok !== 'ok') throw new NotEncrypted();
+    if (keyed?.[0]?.ok !== 'ok') throw new NotEncrypted();
     // A browser pays for each write to a file, so a first sync is much quicker with fewer pages.
     await driver.run([...statements('pragma page_size = 8192'), ...durabilityPragmas]);
   },

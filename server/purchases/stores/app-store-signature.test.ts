@@ -1,6 +1,6 @@
 import { inspect } from 'node:util';
 import { describe, expect, it } from 'vitest';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createAppStoreSigner } from '@/test/stores/app-store-signer';
 import { encodeOid, generateKeys } from '@/test/stores/certificate';
 import { expectRefusal } from '@/test/stores/expect-refusal';

@@ -1,6 +1,6 @@
 import { X509Certificate } from 'node:crypto';
 import { compactVerify, decodeProtectedHeader } from 'jose';
-import { z } from 'zod';
+import * as z from 'zod';
 import { hasExtension } from './certificate-extensions';
 import { invalidUnless, ReceiptRefused } from './verifier';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { readSignedPayload } from './app-store-signature';
 import { checkBuyer, invalidUnless, ReceiptRefused, type ReceiptVerifier } from './verifier';
 

@@ -1,6 +1,6 @@
 import { createPrivateKey, type KeyObject } from 'node:crypto';
 import { SignJWT } from 'jose';
-import { z } from 'zod';
+import * as z from 'zod';
 import { readReply, requestGoogle } from './google-request';
 
 export type ServiceAccount = { client_email: string; private_key: string };

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { z } from 'zod';
+import * as z from 'zod';
 import { createAccessToken, type ServiceAccount } from './google-access-token';
 import { readReply, requestGoogle, type GoogleReply } from './google-request';
 import { checkBuyer, invalidUnless, ReceiptRefused, type ReceiptVerifier } from './verifier';

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { ReceiptRefused } from './verifier';
 
 export type GoogleReply = { ok: boolean; status: number; body: unknown };

@@ -11,7 +11,7 @@ const foundIn = (table) => `
 
 const DERIVED = statements(`
   select label || ' ' || labels.at || ' ' || coalesce(id, '?') as fact from labels left join records using (seq)
-  union all select name || ' ' || value from counters where name <> 'rows' and value <> 0
+  union all select name || ' ' || value from counters where value <> 0
   ${searchKinds.map(searchTableOf).map(foundIn).join('')}
   order by fact`);
 
