@@ -1,9 +1,9 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-import { v5 } from 'uuid';
+import { parse, v5 } from 'uuid';
 
 // Stored rows are named by these derivations, so none of them may ever change.
-const NAMESPACE = '8f0c1c6e-52b1-4a57-9f4e-6b7265736c6f';
+const NAMESPACE = parse('8f0c1c6e-52b1-4a57-9f4e-6b7265736c6f');
 
 /** Two devices that derive an id from the same parts create the same row. */
 export const derivedId = (...parts: (string | number)[]) => v5(parts.join('/'), NAMESPACE);
@@ -25,7 +25,12 @@ export const ID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 export const textHash = (text: string) => bytesToHex(sha256(utf8ToBytes(text))).slice(0, 32);
 
 /** Every id that a value mentions, at any depth. */
-export function idsIn(value: unknown): string[] {
-  if (typeof value === 'string') return ID_PATTERN.test(value) ? [value] : [];
-  return value && typeof value === 'object' ? Object.values(value).flatMap(idsIn) : [];
+export function idsIn(whole: unknown) {
+  const ids: string[] = [];
+  function visit(value: unknown) {
+    if (typeof value === 'string' && ID_PATTERN.test(value)) ids.push(value);
+    else if (value && typeof value === 'object') Object.values(value).forEach(visit);
+  }
+  visit(whole);
+  return ids;
 }

@@ -9,7 +9,7 @@ import { entryActions } from './entries';
 import { inquiryActions } from './inquiries';
 import { meetingActions } from './meetings';
 import { moneyActions } from './money';
-import { packageHolders, settlePackages } from './packages';
+import { packageHolders, preloadPackages, settlePackages } from './packages';
 import { practiceActions } from './practice';
 import { seriesActions } from './series';
 import type { Workspace } from './workspace';
@@ -57,7 +57,7 @@ export async function preloadFor(rows: Workspace, items: readonly Item[]) {
       clientIds.push(...(row?.kind === 'client' ? [id] : packageHolders(row)));
     }
   }
-  await rows.preloadLinked('package', clientIds);
+  await preloadPackages(rows, clientIds);
 }
 
 /** The one function by which device and server change a practice. Throws a Refusal. */

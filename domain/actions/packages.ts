@@ -93,6 +93,17 @@ export function packageHolders(row: Row | undefined) {
   return row?.kind === 'series' || row?.kind === 'package' ? linksOf(row) : [];
 }
 
+/** Fetches in three queries, however many the clients, what dealing their places will read. */
+export async function preloadPackages(rows: Workspace, clientIds: string[]) {
+  await rows.preloadLinked('package', clientIds);
+  const holders: string[] = [];
+  for (const id of unique(clientIds))
+    if ((await rows.linkedTo('package', id)).length) holders.push(id);
+  await rows.preloadLinked('series', holders);
+  const series = await Promise.all(holders.map((id) => rows.linkedTo('series', id)));
+  await rows.preloadLinked('meeting', [...holders, ...series.flat().map(({ id }) => id)]);
+}
+
 /** Runs after every action, so that no action has to think of packages. */
 export async function settlePackages(rows: Workspace) {
   const changes = await rows.changes();
@@ -102,6 +113,6 @@ export async function settlePackages(rows: Workspace) {
   const clientIds = unique(
     changes.flatMap(({ before, after }) => [before, after].flatMap(packageHolders)),
   );
-  await rows.preloadLinked('package', clientIds);
+  await preloadPackages(rows, clientIds);
   for (const clientId of clientIds.sort()) await dealPlaces(rows, clientId);
 }

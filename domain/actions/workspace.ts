@@ -57,10 +57,11 @@ export class Workspace {
   /** In order of id, so that every side walks them alike. */
   async linkedTo<K extends Kind>(kind: K, id: string) {
     await this.preloadLinked(kind, [id]);
-    return [...(this.linking.get(`${kind}/${id}`) ?? [])].sort().flatMap((candidate) => {
-      const row = this.written.get(candidate) ?? this.known.get(candidate);
-      return row?.kind === kind && linksOf(row).includes(id) ? [row.data as Records[K]] : [];
-    });
+    return [...(this.linking.get(`${kind}/${id}`) ?? [])]
+      .sort()
+      .map((candidate) => this.written.get(candidate) ?? this.known.get(candidate))
+      .filter((row) => row?.kind === kind && linksOf(row).includes(id))
+      .map((row) => row!.data as Records[K]);
   }
 
   put<K extends Kind>(kind: K, record: Records[K]) {

@@ -4,6 +4,7 @@ import type { Row } from '@/domain/records';
 import type { Keyring } from '../crypto/keyring';
 import { sealJson, unsealJson } from '../crypto/seal';
 import type { Storage } from '../db/database';
+import { runOn } from '../db/pipeline';
 import type { Tables } from '../db/schema';
 import { readErasures } from '../erasure/erasure-list';
 import { removeAccountFiles } from '../media/media-folder';
@@ -106,7 +107,7 @@ export function createPgAccounts(storage: Storage): AccountStore {
           .onConflict((conflict) => conflict.doNothing())
           .executeTakeFirst();
         if (!created.numInsertedOrUpdatedRows) return false;
-        await saveRows(transaction, account, rows);
+        await saveRows(runOn(transaction), account, rows);
         // Files of a forgotten account were sealed with a key that was forgotten with it.
         await removeAccountFiles(mediaDir, account.id);
         return true;

@@ -12,19 +12,28 @@ export const SERVERS_LOCK = 0x6b726573;
 function connect(connectionString: string) {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, types, max: 16, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    pipeline: true,
+    // PostgreSQL overestimates look-ups by link, and would spend far longer compiling than running them.
+    options: '-c jit=off',
+    max: 16,
+    connectionTimeoutMillis: 10_000,
+  });
   // A cut connection fails the query that is using it. Unheard, the event would end the process.
   pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
-  return new Kysely<Tables>({
+  const db = new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+  return { pool, db };
 }
 
 export type Storage = Awaited<ReturnType<typeof openStorage>>;
 
 export async function openStorage(settings: StorageSettings, environment: string) {
-  const db = connect(settings.DATABASE_URL);
+  const { pool, db } = connect(settings.DATABASE_URL);
   try {
     const { rows } = await sql<{
       found: boolean;
@@ -45,6 +54,7 @@ export async function openStorage(settings: StorageSettings, environment: string
     });
     return {
       db,
+      pool,
       keyring: await openKeyring(db, settings.MASTER_KEY, environment),
       mediaDir: settings.MEDIA_DIR,
     };

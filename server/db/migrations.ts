@@ -57,7 +57,8 @@ const steps = {
     );
     -- Sealed content can't be compressed, and a note of a usual length is kept within its row.
     alter table records alter content set storage external, set (toast_tuple_target = 8160);
-    create index records_by_revision on records (account_id, revision);
+    -- Every row passes the condition. It is there so that no look-up by id can take this index.
+    create index records_by_revision on records (account_id, revision) where revision > 0;
     create index records_by_link on records using gin (links) with (fastupdate = off);
 
     create table receipts (
@@ -67,7 +68,7 @@ const steps = {
       revision bigint not null,
       primary key (account_id, item_id)
     );
-    create index receipts_by_revision on receipts (account_id, device_id, revision);
+    create index receipts_by_revision on receipts (device_id, revision);
 
     create table files (
       account_id uuid not null references accounts on delete cascade,

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { epochOf, firstRevisionOf, type Account } from '../accounts/account';
 import { accountFrom, findAccount } from '../accounts/pg-accounts';
 import type { Storage } from '../db/database';
@@ -5,7 +6,7 @@ import { markRestoreSettled } from '../db/restore-mark';
 import { storageKeyOf, storedFileIds } from '../media/media-folder';
 import { markRefunded } from '../purchases/purchases';
 import { createPgPractices } from '../sync/pg-practices';
-import { anyOf } from '../sync/pg-rows';
+
 import { eraseAgain, repairPractice } from '../sync/practice-writer';
 import { deleteAccount, dismissStaff, wipeTokens } from './erase';
 import { readErasures, type Erasure } from './erasure-list';
@@ -22,6 +23,8 @@ async function repeatErasure(storage: Storage, erasure: Erasure, now: number) {
   if (account)
     await eraseAgain({ practices: createPgPractices(storage) }, account, erasure.rows, now);
 }
+
+const anyOf = (ids: string[]) => sql<string>`any(${ids}::uuid[])`;
 
 /** The database and the media folder may come from different moments. */
 async function reconcileFiles(storage: Storage, account: Account, now: number) {

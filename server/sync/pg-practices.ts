@@ -4,16 +4,15 @@ import { sumOf } from '@/domain/collections';
 import { journalKinds } from '@/domain/records';
 import type { Account } from '../accounts/account';
 import type { Storage } from '../db/database';
+import { inPipeline } from '../db/pipeline';
 import type { Database } from '../db/schema';
-import { recordErasure } from '../erasure/erasure-list';
 import { removeDeletedFiles } from '../media/media-folder';
-import { anyOf, openRows, pgRows, saveRows, type SealedRow } from './pg-rows';
-import type { Head, PracticeStore, PracticeTransaction } from './practice-store';
-import { WAKEUP_CHANNEL } from './wakeups';
+import { openRows, type SealedRow } from './pg-rows';
+import { lockPractice } from './pg-transaction';
+import type { PracticeStore } from './practice-store';
 
 const PAGE_ROWS = 4000;
 const PAGE_BYTES = 2 * 1024 * 1024;
-const SLUG_LOCKS = 1;
 const isJournal = sql<boolean>`kind = any(${journalKinds}::text[])`;
 
 async function readPage(db: Database, account: Account, filterAndOrder: RawBuilder<unknown>) {
@@ -29,114 +28,12 @@ async function readPage(db: Database, account: Account, filterAndOrder: RawBuild
   return { rows: openRows(account, rows), full };
 }
 
-function lockedPractice(
-  { db, mediaDir }: Storage,
-  account: Account,
-  head: Head,
-): PracticeTransaction {
-  const accountId = account.id;
-  return {
-    ...pgRows(db, account),
-    head,
-
-    async claimRequest(deviceId, request) {
-      const claimed = await db
-        .updateTable('devices')
-        .set({ lastRequest: request })
-        .where('accountId', '=', accountId)
-        .where('id', '=', deviceId)
-        .where('lastRequest', '<', request)
-        .executeTakeFirst();
-      return Boolean(claimed.numUpdatedRows);
-    },
-
-    async claimSlug(slug) {
-      // Two accounts that want one slug take turns, so that the second is refused by name.
-      await sql`select pg_advisory_xact_lock(${SLUG_LOCKS}, hashtext(${slug}))`.execute(db);
-      const holder = await db
-        .selectFrom('accounts')
-        .select('id')
-        .where('slug', '=', slug)
-        .executeTakeFirst();
-      if (holder) return holder.id === accountId;
-      await db.updateTable('accounts').set({ slug }).where('id', '=', accountId).execute();
-      return true;
-    },
-
-    async receipted(itemIds) {
-      const found = await db
-        .selectFrom('receipts')
-        .select('itemId')
-        .where('accountId', '=', accountId)
-        .where('itemId', '=', anyOf(itemIds))
-        .execute();
-      return found.map(({ itemId }) => itemId);
-    },
-
-    async writtenAt(ids) {
-      const found = await db
-        .selectFrom('records')
-        .select(['id', 'writtenAt'])
-        .where('accountId', '=', accountId)
-        .where('id', '=', anyOf(ids))
-        .execute();
-      return new Map(found.map(({ id, writtenAt }) => [id, writtenAt]));
-    },
-
-    async withFiles(ids) {
-      const found = await db
-        .selectFrom('files')
-        .select('id')
-        .where('accountId', '=', accountId)
-        .where('id', '=', anyOf(ids))
-        .execute();
-      return found.map(({ id }) => id);
-    },
-
-    noteErasure: (rows) => recordErasure(mediaDir, { what: 'rows', accountId, rows }),
-
-    async save(rows, receipts, revision) {
-      await saveRows(db, account, rows);
-      const deletedEntries = rows.flatMap(({ kind, id, data }) =>
-        kind === 'entry' && !data ? [id] : [],
-      );
-      if (deletedEntries.length) {
-        await db
-          .updateTable('analysisJobs')
-          .set({ lines: null })
-          .where('accountId', '=', accountId)
-          .where('entryIds', '&&', sql<string[]>`${deletedEntries}::uuid[]`)
-          .execute();
-      }
-      await sql`
-        with receipted as (
-          insert into receipts (account_id, item_id, device_id, revision)
-          select ${accountId}, * from unnest(
-            ${receipts.map((receipt) => receipt.itemId)}::uuid[],
-            ${receipts.map((receipt) => receipt.deviceId)}::uuid[],
-            ${receipts.map((receipt) => receipt.revision)}::bigint[]
-          )
-        )
-        update accounts set revision = ${revision} where id = ${accountId}
-        returning pg_notify(${WAKEUP_CHANNEL}, id::text)
-      `.execute(db);
-    },
-  };
-}
-
 export function createPgPractices(storage: Storage): PracticeStore {
   return {
     async transact(account, work) {
       let deletedFiles = false;
-      const result = await storage.db.transaction().execute(async (db) => {
-        // Held to the commit, so revisions become visible in the order in which they were given.
-        const head = await db
-          .selectFrom('accounts')
-          .select(['revision', 'epochs', 'accessUntil'])
-          .where('id', '=', account.id)
-          .forNoKeyUpdate()
-          .executeTakeFirstOrThrow(() => new ApiError('not_found'));
-        const practice = lockedPractice({ ...storage, db }, account, head);
+      const result = await inPipeline(storage.pool, async (run) => {
+        const practice = await lockPractice(run, account, storage.mediaDir);
         return work({
           ...practice,
           save(rows, ...rest) {
@@ -181,13 +78,14 @@ export function createPgPractices(storage: Storage): PracticeStore {
       const { rows, full } = await readPage(
         storage.db,
         account,
-        sql`${isJournal} and revision <= ${upTo} order by revision desc`,
+        sql`${isJournal} and revision between 1 and ${upTo} order by revision desc`,
       );
       if (!full) return { rows, left: 0 };
       const { left } = await storage.db
         .selectFrom('records')
         .select(({ fn }) => fn.countAll<number>().as('left'))
         .where('accountId', '=', account.id)
+        .where('revision', '>', 0)
         .where('revision', '<', rows.at(-1)!.revision)
         .where(isJournal)
         .executeTakeFirstOrThrow();

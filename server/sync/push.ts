@@ -36,10 +36,13 @@ export function push(core: Core, { account, deviceId }: Session, request: PushRe
   return writePractice(core, account, async (writer): Promise<PushReply> => {
     const { transaction } = writer;
     if (request.epoch !== epochOf(transaction.head)) throw new ApiError('pull_first');
-    if (!(await transaction.claimRequest(deviceId, request.request)))
-      throw new ApiError('stale_request');
-    const receipted = new Set(await transaction.receipted(request.items.map(({ id }) => id)));
-    await preloadFor(writer.rows, present(items));
+    const [claimed, alreadyApplied] = await Promise.all([
+      transaction.claimRequest(deviceId, request.request),
+      transaction.receipted(request.items.map(({ id }) => id)),
+      preloadFor(writer.rows, present(items)),
+    ]);
+    if (!claimed) throw new ApiError('stale_request');
+    const receipted = new Set(alreadyApplied);
 
     const applied: string[] = [];
     for (const [index, { id }] of request.items.entries()) {
