@@ -65,12 +65,7 @@ export function TimeGrid({
   );
 
   return (
-    <View
-      style={styles.card}
-      onLayout={({ nativeEvent }) =>
-        nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)
-      }
-    >
+    <View style={styles.card} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       {days.length > 1 && (
         <Row gap="none" style={styles.heads}>
           {days.map((day, index) => (
@@ -92,6 +87,7 @@ export function TimeGrid({
       )}
       <ScrollView
         ref={scroller}
+        tabIndex={0}
         contentOffset={{ x: 0, y: offsetOf(firstShown) }}
         contentContainerStyle={styles.grid}
       >

@@ -15,6 +15,7 @@ import { useSession } from '@/lib/session/state';
 import { QuestionHost } from '../common/question-host';
 import { Spinner } from '../common/spinner';
 import { ToastHost } from '../common/toast-host';
+import { covered, stackProps } from './covered-screens';
 import { LockScreen } from './lock-screen';
 import { ObstacleScreen } from './obstacle-screen';
 
@@ -38,7 +39,7 @@ const serverData = new QueryClient({
 function Routes() {
   const signedIn = useSession(({ practice }) => practice !== null && !practice.signedOut);
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack {...stackProps}>
       <Stack.Protected guard={signedIn}>
         <Stack.Screen name="(practice)" />
       </Stack.Protected>
@@ -100,8 +101,5 @@ const styles = StyleSheet.create({
   centered: { flex: 1, justifyContent: 'center' },
   fill: { flex: 1 },
   // On iOS, `display: 'none'` would destroy the native screens.
-  hidden: Platform.select({
-    web: { display: 'none' },
-    default: { ...StyleSheet.absoluteFillObject, opacity: 0, pointerEvents: 'none' },
-  }),
+  hidden: { ...StyleSheet.absoluteFillObject, ...covered, opacity: 0, pointerEvents: 'none' },
 });

@@ -6,6 +6,7 @@ import { useHasAccess } from '@/hooks/use-now';
 import { PracticeContext } from '@/hooks/use-practice';
 import { useWide } from '@/hooks/use-wide';
 import { useSession } from '@/lib/session/state';
+import { stackProps } from './covered-screens';
 import { ReadOnlyBanner } from './read-only-banner';
 import { SideRail } from './side-rail';
 
@@ -31,7 +32,7 @@ export function PracticeShell() {
       <View style={styles.body}>
         {wide && <SideRail />}
         <View role="main" style={styles.screens}>
-          <Stack screenOptions={{ headerShown: false }} />
+          <Stack {...stackProps} />
         </View>
       </View>
       <Watchers />

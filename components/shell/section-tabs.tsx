@@ -1,15 +1,14 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
 import { Tabs } from 'expo-router';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/theme';
 import { useWide } from '@/hooks/use-wide';
 import { Chip } from '../common/chip';
 import { Icon } from '../common/icon';
 import { Text } from '../common/text';
 import { Touchable } from '../common/touchable';
+import { screenLayout } from './covered-screens';
 import { sections, useNewInquiryCount } from './sections';
 
 /** Tabs take their labels' widths: five equal ones would cut «Календарь» short on a small phone. */
@@ -48,22 +47,13 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
-/** In a browser a covered tab would still take keyboard focus. */
-function WhileFocused({ children }: { children: ReactNode }) {
-  return (
-    <View style={[styles.scene, !useIsFocused() && Platform.OS === 'web' && invisible]}>
-      {children}
-    </View>
-  );
-}
-
 export function SectionTabs() {
   const wide = useWide();
   return (
     <Tabs
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <WhileFocused>{children}</WhileFocused>}
+      screenLayout={screenLayout}
       tabBar={(props) => !wide && <TabBar {...props} />}
     >
       {sections.map(({ name }) => (
@@ -73,10 +63,7 @@ export function SectionTabs() {
   );
 }
 
-const invisible = { visibility: 'hidden' } as ViewStyle;
-
 const styles = StyleSheet.create({
-  scene: { flex: 1 },
   bar: {
     flexDirection: 'row',
     borderTopWidth: 1,

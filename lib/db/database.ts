@@ -1,6 +1,6 @@
 import type { Compilable } from 'kysely';
 import { shortLog, statements, type Driver, type Rows, type Statement } from './driver';
-import { migrations } from './schema';
+import { migrations } from './migrations';
 
 type Query<Row = unknown> = Compilable<Row> | Statement;
 

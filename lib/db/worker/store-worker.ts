@@ -10,16 +10,32 @@ import {
   type Driver,
   type Statement,
 } from '../driver';
+import { migrations } from '../migrations';
 import { openWasmDriver } from '../wasm-driver';
 
 const FILES_BUSY_FOR = 10_000;
 
-const loading = loadSqlite();
+// Emscripten fills in the object that it is given, so the files can be taken while it loads.
+const module = {} as Awaited<ReturnType<typeof loadSqlite>>;
+const loading = loadSqlite(module);
 let driver: Driver;
 let files: SQLiteVFS | undefined;
+let opening = false;
+
+/** WebAssembly is compiled as it first runs, so the wait for the key goes on an empty store. */
+async function warmUp() {
+  await loading;
+  if (opening) return;
+  const empty = await openWasmDriver(module, ':memory:');
+  await empty.run(
+    statements(...migrations.flat(), 'select * from records where at > 0 order by at'),
+  );
+  await empty.close();
+}
+const warm = warmUp();
 
 /** After a reload or a takeover, the previous worker holds the files for a moment longer. */
-async function takeFiles(folder: string, module: unknown) {
+async function takeFiles(folder: string) {
   const deadline = Date.now() + FILES_BUSY_FOR;
   for (;;) {
     try {
@@ -33,8 +49,8 @@ async function takeFiles(folder: string, module: unknown) {
 
 const storeWorker = {
   async open(folder: string, hexKey: string) {
-    const module = await loading;
-    files = await takeFiles(folder, module);
+    opening = true;
+    [files] = await Promise.all([takeFiles(folder), warm]);
     Factory(module).vfs_register(files, true);
     if (module.ccall('sqlite3mc_vfs_create', 'number', ['string', 'number'], [folder, 1]) !== 0)
       throw new NotEncrypted();
@@ -46,7 +62,8 @@ const storeWorker = {
   },
 
   async openInMemory() {
-    driver = await openWasmDriver(await loading, ':memory:');
+    await warm;
+    driver = await openWasmDriver(module, ':memory:');
   },
 
   run: (batch: Statement[]) => driver.run(batch),
