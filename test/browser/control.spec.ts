@@ -151,11 +151,7 @@ test('a passcode stands between a reload and the store, and locks it after a min
 });
 
 test('a store without its key is explained, and pulled again after signing in', async ({ app }) => {
-  await app.visit('/api/health');
-  await app.page.evaluate(
-    () => new Promise((resolve) => (indexedDB.deleteDatabase('kreslo-keys').onsuccess = resolve)),
-  );
-  await app.visit('/');
+  await app.loseKey();
   await app.see('The key to your data is missing');
   await app.press('Sign in afresh');
   await app.press('Erase and sign in');

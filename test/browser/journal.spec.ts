@@ -129,18 +129,10 @@ test('an entry says when it is full, and keeps what it had', async ({ app }) => 
 test('a failed local write is shown, and the text is saved once it can be', async ({ app }) => {
   await app.press('Journal');
   await expect(app.editor).toBeVisible();
-  const store = app.page.workers().find((worker) => worker.url().includes('store-worker'));
-  await store.evaluate(() => {
-    const { prototype } = FileSystemSyncAccessHandle;
-    const { write } = prototype;
-    globalThis.diskFull = true;
-    prototype.write = function (...parts) {
-      return globalThis.diskFull ? 0 : write.apply(this, parts);
-    };
-  });
+  await app.setDiskFull(true);
   await app.editor.fill('Typed on a full disk.');
   await app.see('could not be saved on this device');
-  await store.evaluate(() => (globalThis.diskFull = false));
+  await app.setDiskFull(false);
   await app.press('Try again');
   await app.see(/· Saved$/);
   await app.page.reload();

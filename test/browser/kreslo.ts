@@ -93,6 +93,23 @@ export class Kreslo {
 
   goOnline = () => this.page.context().setOffline(false);
 
+  async setDiskFull(full) {
+    const store = this.page.workers().findLast((worker) => worker.url().includes('store-worker'));
+    await store.evaluate((isFull) => {
+      const { prototype } = FileSystemSyncAccessHandle;
+      globalThis.realWrite ??= prototype.write;
+      prototype.write = isFull ? () => 0 : globalThis.realWrite;
+    }, full);
+  }
+
+  async loseKey() {
+    await this.visit('/api/health');
+    await this.page.evaluate(
+      () => new Promise((resolve) => (indexedDB.deleteDatabase('kreslo-keys').onsuccess = resolve)),
+    );
+    await this.visit('/');
+  }
+
   async allSent() {
     await this.settings('Not sent');
     await this.see('Everything is sent');

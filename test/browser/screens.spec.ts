@@ -1,8 +1,12 @@
 import AxeBuilder from '@axe-core/playwright';
 import { seedPractice } from '@/dev/seed';
-import { newEmail } from '../support/server';
+import { dispatch } from '@/lib/sync/outbox';
+import { createClient } from '../server/support/practice';
+import { newDevice, sync } from '../support/device';
+import { newEmail, signIn } from '../support/server';
 import { clippedText } from './clipped-text';
 import { expect, test } from './fixtures';
+import { tourStates } from './states-tour';
 import { locales, tour, wordsOf } from './tour';
 
 async function seriousFaults(page) {
@@ -11,6 +15,11 @@ async function seriousFaults(page) {
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }
+
+const checkOf = (app) => async (screen) =>
+  expect
+    .soft([...(await seriousFaults(app.page)), ...(await clippedText(app.page))], screen)
+    .toEqual([]);
 
 for (const language of ['ru', 'en']) {
   test(`every screen of the demo fits 320 points in ${language}, with no write and no sync call`, async ({
@@ -53,13 +62,7 @@ for (const viewport of [
   }) => {
     test.setTimeout(600_000);
     const app = await devices.open({ viewport });
-    const check = async (screen) =>
-      expect
-        .soft([...(await seriousFaults(app.page)), ...(await clippedText(app.page))], screen)
-        .toEqual([]);
-    await app.see('Get a code');
-    await check('sign-in');
-
+    const check = checkOf(app);
     const email = newEmail();
     const { slug } = await seedPractice(server.context, email, 'Europe/Moscow');
     await app.signIn(email);
@@ -69,6 +72,13 @@ for (const viewport of [
     await tour(app, 'ru', check, { editable: true });
     await app.visit(`/p/${slug}`);
     await check('public page');
+  });
+
+  test(`empty, failed and locked states pass axe-core and fit at ${viewport.width} points`, async ({
+    devices,
+  }) => {
+    const app = await devices.open({ viewport, locale: locales.ru });
+    await tourStates(app, 'ru', checkOf(app));
   });
 }
 
@@ -85,6 +95,32 @@ test('a sixty-letter name fits a small phone', async ({ devices }) => {
     await app.see(name);
     expect(await clippedText(app.page)).toEqual([]);
   }
+});
+
+test('a list under another screen mounts no more rows, takes no focus and keeps its place', async ({
+  devices,
+  server,
+}) => {
+  const session = await signIn(server);
+  const device = await newDevice(session);
+  for (let number = 100; number < 220; number++)
+    await dispatch(device, createClient(`Client ${number}`));
+  await sync(device);
+  const app = await devices.signedIn(session.email);
+  const mounted = () => app.page.getByText(/^Client \d+$/).count();
+  await app.tab('Clients');
+  await app.text('Client 101').hover();
+  await app.page.mouse.wheel(0, 100_000);
+  await app.press(/^Client 219/);
+  await app.see('Pinned summary');
+
+  for (let presses = 0; presses < 30; presses++) {
+    await app.page.keyboard.press('Tab');
+    expect(await app.page.locator('[aria-hidden=true] :focus').count()).toBe(0);
+  }
+  expect(await mounted()).toBeLessThan(40);
+  await app.press('Back');
+  await expect(app.role('button', /^Client 219/)).toBeInViewport();
 });
 
 test('a wide window has a rail, and a list beside its detail', async ({ devices }) => {

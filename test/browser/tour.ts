@@ -5,7 +5,7 @@ import { stories } from '@/server/demo/practice';
 export const locales = { en: 'en-GB', ru: 'ru-RU' };
 export const wordsOf = (language) => ({ en, ru })[language];
 
-const starting = (text) => new RegExp(`^${text.split('{{')[0].replace(/[()+?.]/g, '\\$&')}`);
+export const starting = (text) => new RegExp(`^${text.split('{{')[0].replace(/[()+?.]/g, '\\$&')}`);
 
 /**
  * Walks the screens of the demo's practice, calling `look` on each. With `editable`, as in a
