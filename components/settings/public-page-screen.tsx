@@ -103,7 +103,7 @@ function PageForm({ page: { id: _, ...page } }: { page: Page }) {
       subtitle={t('page.hint')}
       form={form}
       onSave={save}
-      footer={status}
+      status={status}
     >
       <Card>
         <FormSwitch control={control} name="enabled" label={t('page.enabled')} />

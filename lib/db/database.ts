@@ -2,7 +2,7 @@ import type { Compilable } from 'kysely';
 import { shortLog, statements, type Driver, type Rows, type Statement } from './driver';
 import { migrations } from './migrations';
 
-type Query<Row = unknown> = Compilable<Row> | Statement;
+export type Query<Row = unknown> = Compilable<Row> | Statement;
 
 function compiled(given: Query): Statement {
   const { sql, parameters } = 'compile' in given ? given.compile() : given;

@@ -27,17 +27,18 @@ import {
 } from './replay';
 import { freshRetries } from './retries';
 
+/** Of the items from the last that changed a row on, the last that names it. Days offline leave many to pass over. */
+const LAST_ON_ROW = `
+  select * from outbox
+  where seq >= (select seq from outbox where instr(rowIds, ?1) order by seq desc limit 1)
+    and (instr(rowIds, ?1) or instr(action, ?1))
+  order by seq desc limit 1`;
+
 /** Folds a save into the unsent save before it, when one does exactly what the two would. */
 async function mergeSave(tx: Transaction, item: Item, changes: Change[], accessUntil: number) {
   const { at, action } = item;
   if (action.type !== 'entry.save' || changedIds(changes).join() !== action.id) return false;
-  const mention = `%${action.id}%`;
-  const lastOnEntry = wholeOutbox
-    .clearOrderBy()
-    .orderBy('seq', 'desc')
-    .where((where) => where('rowIds', 'like', mention).or('action', 'like', mention))
-    .limit(1);
-  const [earlier] = await readOutbox(tx, lastOnEntry);
+  const [earlier] = await readOutbox(tx, { sql: LAST_ON_ROW, parameters: [action.id] });
   if (!earlier || earlier.everSent || earlier.action.type !== 'entry.save') return false;
   const continues =
     earlier.action.id === action.id &&

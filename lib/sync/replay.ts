@@ -1,15 +1,19 @@
+import type { Selectable } from 'kysely';
 import { applyItem, type Change, type Item, type Workspace } from '@/domain/actions';
 import { byId, unique } from '@/domain/collections';
-import type { Reader, Transaction } from '../db/database';
+import type { Query, Reader, Transaction } from '../db/database';
 import { parseRow, workspaceOf } from '../db/records';
-import { query } from '../db/schema';
+import { query, type Tables } from '../db/schema';
 import { writeRows } from '../db/write-rows';
 
 export const wholeOutbox = query.selectFrom('outbox').selectAll().orderBy('seq');
 
 export type OutboxItem = Awaited<ReturnType<typeof readOutbox>>[number];
 
-export async function readOutbox(reader: Reader, select = wholeOutbox) {
+export async function readOutbox(
+  reader: Reader,
+  select: Query<Selectable<Tables['outbox']>> = wholeOutbox,
+) {
   return (await reader.all(select)).map((row) => ({
     ...row,
     action: JSON.parse(row.action) as Item['action'],
