@@ -92,7 +92,12 @@ function writeLabels(tx: Transaction, steps: Step[]) {
     for (const label of now.labels)
       if (!kept.includes(label)) labels.push({ label, at: now.at!, seq });
   }
-  insertAll(tx, 'labels', labels);
+  // In order, each page of a large index is visited once, where the cache can't hold them all.
+  insertAll(
+    tx,
+    'labels',
+    labels.sort((a, b) => (a.label < b.label ? -1 : Number(a.label > b.label))),
+  );
 }
 
 function writeCounters(tx: Transaction, steps: Step[]) {
@@ -122,10 +127,8 @@ async function inPortions(tx: Transaction, steps: Step[], write: (portion: Step[
 export async function writeRows(tx: Transaction, writes: readonly RowWrite[]) {
   if (!writes.length) return;
   const steps = await plan(tx, writes);
-  await inPortions(tx, steps, (portion) => {
-    writeRecords(tx, portion);
-    writeLabels(tx, portion);
-  });
+  await inPortions(tx, steps, (portion) => writeRecords(tx, portion));
+  writeLabels(tx, steps);
   writeCounters(tx, steps);
 
   // FTS5 writes a new segment whenever a rowid falls, and after every statement of several rows.

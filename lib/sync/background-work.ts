@@ -11,7 +11,7 @@ import { removeOrphanFiles, uploadDue } from '../files/attachments';
 import { deliverReceipts } from '../purchases';
 import type { Services } from '../services';
 import { startLoop } from './loop';
-import { backfillPage, pull } from './pull';
+import { backfillPortion, pull } from './pull';
 import { pushDue } from './push';
 
 type SyncStatus = {
@@ -65,7 +65,7 @@ export function startBackgroundWork(device: Device, services: Services, events: 
   const analysis = loop(() => runAnalysisJobs(device, pusher.nudge));
   const dictation = loop(() => transcribeWaiting(device, services, pusher.nudge));
   const receipts = loop(() => deliverReceipts(device));
-  const backfill = loop(async () => ((await backfillPage(device)) ? 0 : Infinity));
+  const backfill = loop(async () => ((await backfillPortion(device)) ? 0 : Infinity));
   const about = loop(async () => {
     const reply = await device.api.about();
     await device.db.write(async (tx) => writeLocals(tx, { about: reply }));

@@ -81,11 +81,25 @@ export async function pull(
   if (erasesClient(rows)) await db.checkpoint();
 }
 
-/** Fetches one page of the journal that the first pull left out. False when there is no more. */
-export async function backfillPage({ db, api }: Device) {
+/** Each commit rewrites much of the indexes of ids, so their number must not grow with the journal. */
+const BACKFILL_COMMITS = 20;
+
+async function fetchPortion(api: Device['api'], { upTo, done }: { upTo: number; done: number }) {
+  let page = await api.pullJournal(upTo);
+  const rows = [...page.rows];
+  const enough = (done + rows.length + page.left) / BACKFILL_COMMITS;
+  while (page.left && rows.length < enough) {
+    page = await api.pullJournal(rows.at(-1)!.revision - 1);
+    rows.push(...page.rows);
+  }
+  return { rows, left: page.left };
+}
+
+/** Fetches some of the journal that the first pull left out. False when there is no more. */
+export async function backfillPortion({ db, api }: Device) {
   const { backfill, cursor } = await db.read((reader) => readLocals(reader, 'backfill', 'cursor'));
   if (!backfill) return false;
-  const { rows, left } = await api.pullJournal(backfill.upTo);
+  const { rows, left } = await fetchPortion(api, backfill);
   const finished = await db.write(async (tx) => {
     const restored =
       parseCursor((await readLocals(tx, 'cursor')).cursor!).epoch !== parseCursor(cursor!).epoch;

@@ -1,12 +1,12 @@
 import { strictEqual } from 'node:assert';
 import { ApiError } from '@/domain/api/errors';
 import { isApiError, Unreachable } from '@/lib/api';
-import { backfillPage, pull } from '@/lib/sync/pull';
+import { backfillPortion, pull } from '@/lib/sync/pull';
 import { pushDue } from '@/lib/sync/push';
 import { Crash } from './phone';
 import { itemsIn } from './wire';
 
-const loops = { push: pushDue, pull, backfill: backfillPage };
+const loops = { push: pushDue, pull, backfill: backfillPortion };
 
 /** Lets a device do something, starts it again if it died meanwhile, and checks it. */
 export async function onPhone(world, phone, work) {

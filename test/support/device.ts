@@ -5,7 +5,7 @@ import { Database } from '@/lib/db/database';
 import { writeLocals } from '@/lib/db/locals';
 import { openWasmDriver } from '@/lib/db/wasm-driver';
 import { memoryBlobs } from '@/lib/files/memory-blobs';
-import { backfillPage, pull } from '@/lib/sync/pull';
+import { backfillPortion, pull } from '@/lib/sync/pull';
 import { pushDue } from '@/lib/sync/push';
 
 let loading;
@@ -36,5 +36,5 @@ export async function sync(device) {
   await pull(device);
   await pushDue(device);
   await pull(device);
-  while (await backfillPage(device));
+  while (await backfillPortion(device));
 }

@@ -3,7 +3,7 @@ import { expect, test, vi } from 'vitest';
 import { convertedClientId, summaryId } from '@/domain/ids';
 import { Unreachable } from '@/lib/api';
 import { readLocals } from '@/lib/db/locals';
-import { backfillPage, pull } from '@/lib/sync/pull';
+import { backfillPortion, pull } from '@/lib/sync/pull';
 import { pushDue } from '@/lib/sync/push';
 import {
   addClient,
@@ -38,16 +38,30 @@ test('a first sync brings the cards first, then the journal from the newest, and
   expect(await all(tablet, 'client')).toHaveLength(1);
   expect(await bodies(tablet)).toEqual([]);
 
-  await backfillPage(tablet);
+  await backfillPortion(tablet);
   server.setFault('offline');
-  await expect(backfillPage(tablet)).rejects.toThrow(Unreachable);
+  await expect(backfillPortion(tablet)).rejects.toThrow(Unreachable);
   expect(await bodies(tablet)).toEqual(['4', '5']);
   expect(await progressOf(tablet)).toMatchObject({ done: 2, left: 3 });
 
   server.setFault(null);
-  expect([await backfillPage(tablet), await backfillPage(tablet)]).toEqual([true, false]);
+  expect([await backfillPortion(tablet), await backfillPortion(tablet)]).toEqual([true, false]);
   expect(await bodies(tablet)).toEqual(['1', '2', '3', '4', '5']);
   expect(await progressOf(tablet)).toBeNull();
+});
+
+test('a journal of many pages arrives whole in no more than twenty commits', async () => {
+  const { phone, owner, addDevice } = await openPractice({ pageRows: 2 });
+  const written = Array.from({ length: 101 }, (_, index) => String(index + 100));
+  for (const body of written) await write(phone, randomUUID(), owner, body);
+  await sync(phone);
+  const tablet = await addDevice();
+  await pull(tablet);
+
+  let commits = 1;
+  while (await backfillPortion(tablet)) commits++;
+  expect(commits).toBeLessThanOrEqual(20);
+  expect(await bodies(tablet)).toEqual(written);
 });
 
 test('a note written during a first sync is sent at once', async () => {
@@ -73,7 +87,7 @@ test('a slow page of the journal does not replace a newer version', async () => 
   await sync(phone);
   await pull(tablet);
   vi.spyOn(tablet.api, 'pullJournal').mockResolvedValueOnce(slowPage);
-  await backfillPage(tablet);
+  await backfillPortion(tablet);
   expect(await one(tablet, 'entry', id)).toMatchObject({ body: 'новее' });
 });
 

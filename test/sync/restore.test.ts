@@ -5,7 +5,7 @@ import { DAY, HOUR } from '@/domain/time/days';
 import { Unreachable } from '@/lib/api';
 import { writeRows } from '@/lib/db/write-rows';
 import { dispatch } from '@/lib/sync/outbox';
-import { backfillPage, pull } from '@/lib/sync/pull';
+import { backfillPortion, pull } from '@/lib/sync/pull';
 import { pushDue } from '@/lib/sync/push';
 import {
   addInquiry,
@@ -160,7 +160,7 @@ test('an entry that a first sync passed over arrives after a restore', async () 
   await pull(tablet);
   await type(phone, 'второе');
   await sync(phone);
-  expect(await backfillPage(tablet)).toBe(false);
+  expect(await backfillPortion(tablet)).toBe(false);
   await restore();
   await tablet.signInAgain();
   await sync(tablet);
