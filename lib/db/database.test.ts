@@ -76,6 +76,20 @@ test.each([
   expect(listener).toHaveBeenCalledOnce();
 });
 
+test('work that outlives its failed write can change nothing', async () => {
+  const { db } = await withOneNote();
+  let leftOver;
+  const writing = db.write(async (tx) => {
+    leftOver = tx;
+    await notesOf(tx);
+    throw new Error('failed');
+  });
+  await expect(writing).rejects.toThrow('failed');
+  addNote(leftOver, 'late');
+  await expect(notesOf(leftOver)).rejects.toThrow('ended');
+  expect(await db.read(notesOf)).toEqual([{ text: 'kept' }]);
+});
+
 test('a reader never sees half of a write', async () => {
   const { db } = await withOneNote();
   let reading;

@@ -14,6 +14,7 @@ export class Transaction {
   private waiting: Statement[] = [];
   private running: Promise<unknown> = Promise.resolve();
   private nextCall: Promise<Rows[]> | undefined;
+  private ended = false;
 
   constructor(private readonly driver: Driver) {}
 
@@ -39,7 +40,9 @@ export class Transaction {
     await earlier;
   }
 
-  settled() {
+  /** Work that ran beside a failure may still be going, and must not reach the store after this. */
+  end() {
+    this.ended = true;
     return this.running.catch(() => {});
   }
 
@@ -47,6 +50,7 @@ export class Transaction {
   private send() {
     return (this.running = this.nextCall ??=
       this.running.then(() => {
+        if (this.ended) throw new Error('The transaction has ended');
         this.nextCall = undefined;
         return this.driver.run(this.waiting.splice(0));
       }));
@@ -138,7 +142,7 @@ export class Database {
         await tx.all({ sql: ending });
         return result;
       } catch (error) {
-        await tx.settled();
+        await tx.end();
         // There is nothing to roll back if nothing was sent yet, or SQLite has done it already.
         await this.driver.run(statements('rollback')).catch(() => {});
         throw error;
@@ -150,7 +154,7 @@ export class Database {
     if (this.closed) return Promise.reject(new Error('The store is closed'));
     const tx = new Transaction(this.driver);
     const result = this.queue.then(() => work(tx));
-    this.queue = result.catch(() => {}).then(() => tx.settled());
+    this.queue = result.catch(() => {}).then(() => tx.end());
     return result;
   }
 }

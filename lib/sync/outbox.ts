@@ -27,7 +27,7 @@ import {
 } from './replay';
 import { freshRetries } from './retries';
 
-/** Of the items from the last that changed a row on, the last that names it. Days offline leave many to pass over. */
+/** The last item that names a row. Earlier texts are not searched, as days offline leave many. */
 const LAST_ON_ROW = `
   select * from outbox
   where seq >= (select seq from outbox where instr(rowIds, ?1) order by seq desc limit 1)

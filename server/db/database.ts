@@ -16,13 +16,13 @@ function connect(connectionString: string) {
     connectionString,
     types,
     pipeline: true,
-    // PostgreSQL overestimates look-ups by link, and would spend far longer compiling than running them.
-    options: '-c jit=off',
     max: 16,
     connectionTimeoutMillis: 10_000,
   });
   // A cut connection fails the query that is using it. Unheard, the event would end the process.
   pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
+  // PostgreSQL overestimates look-ups by link, and would take longer to compile than to run them.
+  pool.on('connect', (client) => void client.query('set jit = off').catch(() => {}));
   const db = new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
