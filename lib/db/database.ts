@@ -33,10 +33,10 @@ export class Transaction {
     return (await this.all(read))[0];
   }
 
-  /** Resolves once the writes so far are handed over, so that SQLite works while more are prepared. */
+  /** Resolves once the statements so far are handed over, so that the caller can work while SQLite does. */
   async sendAhead() {
     const earlier = this.running;
-    this.send().catch(() => {});
+    if (this.waiting.length) this.send().catch(() => {});
     await earlier;
   }
 
@@ -57,7 +57,7 @@ export class Transaction {
   }
 }
 
-export type Reader = Pick<Transaction, 'all' | 'first'>;
+export type Reader = Pick<Transaction, 'all' | 'first' | 'sendAhead'>;
 type Listener = (change: { records: boolean }) => void;
 
 export class StoreTooNew extends Error {}

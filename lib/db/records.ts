@@ -61,7 +61,7 @@ export function rowSource(reader: Reader): RowSource {
 
 export const workspaceOf = (reader: Reader) => new Workspace(rowSource(reader));
 
-const liveOfKind = <K extends Kind>(kind: K, rows: Row[]) =>
+export const liveOfKind = <K extends Kind>(kind: K, rows: Row[]) =>
   rows.flatMap((row) => (row.kind === kind && row.data ? [row.data as Records[K]] : []));
 
 export const recordsByIds = async <K extends Kind>(reader: Reader, kind: K, ids: string[]) =>

@@ -47,10 +47,12 @@ export const readClient = (reader: Reader, id: string | undefined) =>
 export type ClientListRow = { client: Client; sessionsHeld: number; nextStart: number | null };
 
 export async function readClientList(reader: Reader, now: number): Promise<ClientListRow[]> {
-  const [next, clients, held] = await Promise.all([
+  // In two calls, so that the series are expanded while SQLite is reading the clients.
+  const [next, [clients, held]] = await Promise.all([
     readNextStarts(reader, now),
-    readClients(reader),
-    readCounters(reader, counters.held),
+    reader
+      .sendAhead()
+      .then(() => Promise.all([readClients(reader), readCounters(reader, counters.held)])),
   ]);
   return clients.map((client) => ({
     client,

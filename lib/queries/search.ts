@@ -1,12 +1,12 @@
 import { byId } from '@/domain/collections';
 import { contactsIn } from '@/domain/people/contacts';
 import { looksLikePhone, phoneMatches } from '@/domain/people/phones';
-import type { Records } from '@/domain/records';
+import type { Records, Row } from '@/domain/records';
 import { snippetOf, type Snippet } from '@/domain/search/snippet';
 import { termsOf, type Term } from '@/domain/search/words';
 import type { Reader } from '../db/database';
 import { searchTextOf } from '../db/indexing';
-import { parseRow, readRecords, recordsByIds, type Stored } from '../db/records';
+import { liveOfKind, parseRow, readRecords, recordsByIds, type Stored } from '../db/records';
 import { searchKinds, searchTableOf, type SearchKind } from '../db/schema';
 import { contextOfEntries } from './entries';
 
@@ -42,11 +42,16 @@ async function byWords(reader: Reader, terms: Term[], count: number) {
     sql: NEWEST_MATCHES,
     parameters: [matchOf(terms), count],
   });
-  return rows.map(parseRow).map((row) => {
-    const snippet = snippetOf(searchTextOf(row), terms);
-    return { kind: row.kind, id: row.id, record: row.data, snippet } as Hit;
-  });
+  return rows.map(parseRow);
 }
+
+const hitOf = (row: Row, terms: Term[]) =>
+  ({
+    kind: row.kind,
+    id: row.id,
+    record: row.data,
+    snippet: snippetOf(searchTextOf(row), terms),
+  }) as Hit;
 
 async function byPhone<K extends 'client' | 'inquiry'>(
   reader: Reader,
@@ -69,33 +74,30 @@ export type SearchResults = Awaited<ReturnType<typeof search>>;
 export async function search(reader: Reader, typed: string, count: number) {
   const text = typed.trim().length < SHORTEST_QUERY ? '' : typed.trim();
   const terms = termsOf(text);
-  const [clientPhones, inquiryPhones, found] = await Promise.all([
+  const [clientPhones, inquiryPhones, rows] = await Promise.all([
     byPhone(reader, 'client', text, ({ phones }) => phones),
     byPhone(reader, 'inquiry', text, ({ contact }) => contactsIn(contact).phones),
     byWords(reader, terms, count),
   ]);
-  const hitsOf = <K extends SearchKind>(wanted: K) =>
-    found.filter(({ kind }) => kind === wanted) as Hit<K>[];
-  const [entry, attachment] = [hitsOf('entry'), hitsOf('attachment')];
-  const merged = (hits: Hit[]) => [...byId(hits).values()].slice(0, count);
   const holders = await recordsByIds(
     reader,
     'entry',
-    attachment.map(({ record }) => record.entryId),
+    liveOfKind('attachment', rows).map(({ entryId }) => entryId),
   );
+  const [context, found] = await Promise.all([
+    contextOfEntries(reader, [...liveOfKind('entry', rows), ...holders.values()]),
+    reader.sendAhead().then(() => rows.map((row) => hitOf(row, terms))),
+  ]);
+  const hitsOf = (wanted: SearchKind, byNumber: Hit[] = []) =>
+    [...byId([...found.filter(({ kind }) => kind === wanted), ...byNumber]).values()].slice(
+      0,
+      count,
+    );
   const hits: Record<SearchKind, Hit[]> = {
-    client: merged([...hitsOf('client'), ...clientPhones]),
-    inquiry: merged([...hitsOf('inquiry'), ...inquiryPhones]),
-    entry,
-    attachment,
+    client: hitsOf('client', clientPhones),
+    inquiry: hitsOf('inquiry', inquiryPhones),
+    entry: hitsOf('entry'),
+    attachment: hitsOf('attachment'),
   };
-  return {
-    text,
-    hits,
-    holders,
-    ...(await contextOfEntries(reader, [
-      ...entry.map(({ record }) => record),
-      ...holders.values(),
-    ])),
-  };
+  return { text, hits, holders, ...context };
 }
