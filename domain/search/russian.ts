@@ -62,10 +62,21 @@ function withoutFleetingVowel(word: string) {
   return declined(`${head}${isSoft ? 'ь' : ''}${last}`, NOUN_ENDINGS);
 }
 
+/** Where a soft sign can follow a fleeting vowel: парень, огонь, кашель, уголь, локоть, любовь. */
+const SOFT_ENDINGS: Record<string, string[]> = {
+  ен: ['ь'],
+  он: ['ь'],
+  ел: ['ь'],
+  ол: ['ь'],
+  от: ['ь'],
+  ов: ['ь', 'ью'],
+};
+
 /** подарка → подарок, сестры → сестер, любви → любовью. */
 function withFleetingVowel(stem: string) {
   const [, head, last] = WITHOUT_FLEETING_VOWEL.exec(stem) ?? [];
-  return head ? ['о', 'е'].flatMap((vowel) => declined(head + vowel + last, ['', 'ь', 'ью'])) : [];
+  const tails = head ? [`о${last}`, `е${last}`] : [];
+  return tails.flatMap((tail) => declined(head + tail, ['', ...(SOFT_ENDINGS[tail] ?? [])]));
 }
 
 /** The stems of a folded word, and the whole words that may be other forms of it. */

@@ -12,7 +12,7 @@ const wordsOf = (text: string): string[] => fold(text).match(WORD) ?? [];
 
 /** A hyphenated word is found whole and by its parts. */
 export function indexedWords(text: string) {
-  const words = wordsOf(text);
+  const words = unique(wordsOf(text));
   const parts = words.filter((word) => word.includes('-')).flatMap((word) => word.split('-'));
   return words.concat(parts).join(' ');
 }
