@@ -134,6 +134,7 @@ test('the browser’s Back asks about typed text, and takes a question away with
   await app.save();
 
   await app.settings('Sign out');
+  await app.sheet.waitFor();
   await app.page.goBack();
   await expect(app.sheet).toHaveCount(0);
 });
