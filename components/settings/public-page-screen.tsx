@@ -1,3 +1,5 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/theme';
 import { changedFields } from '@/domain/collections';
 import { pageFields, type Page } from '@/domain/records';
 import { language } from '@/domain/records/fields';
@@ -103,7 +105,7 @@ function PageForm({ page: { id: _, ...page } }: { page: Page }) {
       subtitle={t('page.hint')}
       form={form}
       onSave={save}
-      status={status}
+      status={status && <View style={styles.status}>{status}</View>}
     >
       <Card>
         <FormSwitch control={control} name="enabled" label={t('page.enabled')} />
@@ -143,3 +145,5 @@ function PageForm({ page: { id: _, ...page } }: { page: Page }) {
 export function PublicPageScreen() {
   return <LoadedScreen live={useLive(readPage)}>{(page) => <PageForm page={page} />}</LoadedScreen>;
 }
+
+const styles = StyleSheet.create({ status: { marginTop: space.m } });
