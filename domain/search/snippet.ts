@@ -26,7 +26,7 @@ function firstMatches(folded: string, terms: readonly Term[]) {
   const earliest = Math.min(
     ...spellings.map((each) => folded.indexOf(each)).filter((at) => at >= 0),
   );
-  // No word before this can match, and walking through them all is most of a search's time.
+  // No word before this can match, and walking through them all is most of a snippet's cost.
   const skipped = folded.lastIndexOf(' ', earliest) + 1;
   const matches: { start: number; end: number }[] = [];
   for (const { 0: word, index } of folded.slice(skipped).matchAll(WORD)) {

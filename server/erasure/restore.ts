@@ -6,7 +6,6 @@ import { markRestoreSettled } from '../db/restore-mark';
 import { storageKeyOf, storedFileIds } from '../media/media-folder';
 import { markRefunded } from '../purchases/purchases';
 import { createPgPractices } from '../sync/pg-practices';
-
 import { eraseAgain, repairPractice } from '../sync/practice-writer';
 import { deleteAccount, dismissStaff, wipeTokens } from './erase';
 import { readErasures, type Erasure } from './erasure-list';

@@ -74,6 +74,7 @@ export function createPgPractices(storage: Storage): PracticeStore {
           return { rows, receipts: receipts.map(({ itemId }) => itemId), revision, more: full };
         }),
 
+    // The lower bounds let PostgreSQL use the partial index of revisions.
     async journal(account, upTo) {
       const { rows, full } = await readPage(
         storage.db,
